@@ -1,0 +1,3 @@
+export const APPLICATION_REFUSAL_CODES = [] as const;
+
+export const applicationCallables = {};

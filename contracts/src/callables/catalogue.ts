@@ -1,0 +1,3 @@
+export const CATALOGUE_REFUSAL_CODES = [] as const;
+
+export const catalogueCallables = {};

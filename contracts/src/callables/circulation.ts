@@ -1,0 +1,3 @@
+export const CIRCULATION_REFUSAL_CODES = [] as const;
+
+export const circulationCallables = {};

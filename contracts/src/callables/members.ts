@@ -1,0 +1,3 @@
+export const MEMBER_REFUSAL_CODES = [] as const;
+
+export const memberCallables = {};

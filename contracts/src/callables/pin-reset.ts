@@ -1,0 +1,3 @@
+export const PIN_RESET_REFUSAL_CODES = [] as const;
+
+export const pinResetCallables = {};

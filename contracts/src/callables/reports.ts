@@ -1,0 +1,3 @@
+export const REPORT_REFUSAL_CODES = [] as const;
+
+export const reportCallables = {};

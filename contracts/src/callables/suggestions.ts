@@ -1,0 +1,3 @@
+export const SUGGESTION_REFUSAL_CODES = [] as const;
+
+export const suggestionCallables = {};

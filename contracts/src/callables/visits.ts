@@ -1,0 +1,3 @@
+export const VISIT_REFUSAL_CODES = [] as const;
+
+export const visitCallables = {};
