@@ -40,7 +40,7 @@ export default defineConfig(
   globalIgnores(["**/dist/", "**/.expo/", "test-results/"]),
   { files: ["client/**", "dev/app/**", "test/screens/**"], extends: [expoConfig] },
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{ts,cts,tsx}"],
     extends: [typescript.configs.strict],
     rules: {
       eqeqeq: "error",

@@ -1,0 +1,5 @@
+import type { Trigger, Route } from "./route";
+
+export const pinResetRoutes: Route[] = [];
+
+export const pinResetTriggers: Trigger[] = [];

@@ -1,0 +1,5 @@
+import type { Job, Route } from "./route";
+
+export const reportRoutes: Route[] = [];
+
+export const reportJobs: Job[] = [];
