@@ -2,4 +2,5 @@
 export const DEV_SETTINGS = {
   COLLEGE_NAME: "Kaveri Valley College",
   SERVER_SECRET: "development-only-server-secret-0123456789",
+  SMS_SECRET: "development-only-sms-secret",
 };

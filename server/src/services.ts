@@ -2,23 +2,26 @@ import { initializeApp } from "firebase-admin/app";
 import { getAuth, type Auth } from "firebase-admin/auth";
 import { getFirestore, type Firestore } from "firebase-admin/firestore";
 import * as cloudLogger from "firebase-functions/logger";
-import { systemClock, type Clock } from "./clock";
-import { parseSettings, type Environment, type Settings } from "./config/settings";
+import { createCatalogueSearch, type CatalogueSearch } from "./catalogue";
+import { systemClock } from "./clock";
+import { parseSettings, type Environment } from "./config/settings";
+import type { ConnectorDependencies } from "./connectors/dependencies";
 import { createKohaConnector } from "./connectors/koha";
 import type { LibrarySystem } from "./connectors/library-system";
-import type { Logger } from "./logger";
+import { createScholarlyLookup, type ScholarlyLookup } from "./connectors/scholarly";
+import { createSmsGateway, type SmsGateway } from "./connectors/sms";
 
-interface Platform {
-  settings: Settings;
+export interface Platform extends ConnectorDependencies {
   firestore: Firestore;
   auth: Auth;
-  clock: Clock;
-  logger: Logger;
 }
 
 /** Everything that a controller may use. One instance's concurrent requests share it. */
 export interface Services extends Platform {
   library: LibrarySystem;
+  catalogue: CatalogueSearch;
+  sms: SmsGateway;
+  scholarly: ScholarlyLookup;
 }
 
 export function createServices(platform: Platform): Services {
@@ -26,6 +29,9 @@ export function createServices(platform: Platform): Services {
   return {
     ...platform,
     library,
+    catalogue: createCatalogueSearch(platform, library),
+    sms: createSmsGateway(platform),
+    scholarly: createScholarlyLookup(platform),
   };
 }
 

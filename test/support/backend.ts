@@ -7,6 +7,7 @@ import { createServices } from "@lamplight/server/services";
 import { initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { DEV_PROJECT_ID, LOOPBACK_HOST } from "../../dev/project";
+import { startScholarlyStandIn } from "../../dev/scholarly";
 import { DEV_SETTINGS } from "../../dev/settings";
 import { startSmsOutbox } from "../../dev/sms";
 import { createCallableClient, exchangeCustomToken, type ClientOptions } from "./callable-client";
@@ -61,11 +62,13 @@ export async function startTestBackend({ environment, instanceCount = 1 }: Backe
   const project = await createFirestoreProject();
   const library = await startTestLibrary({ clock });
   const sms = await startSmsOutbox();
+  const scholarly = await startScholarlyStandIn();
   const { projectId, firestore } = project;
   const serverEnvironment = {
     ...DEV_SETTINGS,
     ...library.environment,
     ...sms.environment,
+    ...scholarly.environment,
     ...environment,
   };
   const settings = parseSettings(serverEnvironment);
@@ -107,6 +110,7 @@ export async function startTestBackend({ environment, instanceCount = 1 }: Backe
     clock,
     logs,
     sms,
+    scholarly,
     fixtures: library.fixtures,
     standIn: library.standIn,
     anonymous,
@@ -134,7 +138,7 @@ export async function startTestBackend({ environment, instanceCount = 1 }: Backe
 
     async close() {
       stopTriggers();
-      await Promise.all([...servers, library, sms].map((resource) => resource.close()));
+      await Promise.all([...servers, library, sms, scholarly].map((resource) => resource.close()));
       await project.close();
     },
   };

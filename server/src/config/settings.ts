@@ -1,9 +1,16 @@
 import { z } from "zod";
 import { kohaSettingsSchema } from "./koha.settings";
 import { librarySettingsSchema } from "./library.settings";
+import { scholarlySettingsSchema } from "./scholarly.settings";
+import { smsSettingsSchema } from "./sms.settings";
 
 /** The settings that a deployment keeps in Secret Manager. */
-export const SECRET_NAMES = ["SERVER_SECRET", "KOHA_CLIENT_SECRET", "KOHA_SIP2_PASSWORD"];
+export const SECRET_NAMES = [
+  "SERVER_SECRET",
+  "KOHA_CLIENT_SECRET",
+  "KOHA_SIP2_PASSWORD",
+  "SMS_SECRET",
+];
 
 export const settingsSchema = z.object({
   SERVER_SECRET: z.string().min(32, "must have at least 32 characters"),
@@ -11,6 +18,8 @@ export const settingsSchema = z.object({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   ...librarySettingsSchema.shape,
   ...kohaSettingsSchema.shape,
+  ...smsSettingsSchema.shape,
+  ...scholarlySettingsSchema.shape,
 });
 
 export type Settings = z.output<typeof settingsSchema>;

@@ -1,6 +1,6 @@
 import { toLibraryDate, toMajorUnits, toMinorUnits } from "@lamplight/contracts";
 import { z } from "zod";
-import type { Settings } from "../../config/settings";
+import type { ConnectorDependencies } from "../dependencies";
 import type { MemberAccounts } from "../library-system/accounts";
 import { escapeLikePattern } from "./filters";
 import { getItemTitles } from "./item-titles";
@@ -46,7 +46,10 @@ function describeDebit(debit: z.output<typeof debitSchema>, title: string | unde
   return debit.debit_type === "OVERDUE" ? title : `${label}: ${title}`;
 }
 
-export function createMemberAccounts(rest: RestClient, settings: Settings): MemberAccounts {
+export function createMemberAccounts(
+  rest: RestClient,
+  { settings }: ConnectorDependencies
+): MemberAccounts {
   const timeZone = settings.LIBRARY_TIME_ZONE;
 
   return {

@@ -1,22 +1,20 @@
-import type { Clock } from "../../clock";
-import type { Settings } from "../../config/settings";
-import type { Logger } from "../../logger";
+import type { ConnectorDependencies } from "../dependencies";
 import type { LibrarySystem } from "../library-system";
 import { createMemberAccounts } from "./accounts";
+import { createCatalogueSource } from "./catalogue";
+import { createCirculationDesk } from "./circulation";
+import { createLoanHistory } from "./history";
 import { createMemberDirectory } from "./members";
 import { createRestClient } from "./rest-client";
 
-interface KohaDependencies {
-  settings: Settings;
-  clock: Clock;
-  logger: Logger;
-}
-
 /** Connects to stock Koha 24.05 or later, with no plugin. */
-export function createKohaConnector({ settings, clock }: KohaDependencies): LibrarySystem {
-  const rest = createRestClient(settings, clock);
+export function createKohaConnector(dependencies: ConnectorDependencies): LibrarySystem {
+  const rest = createRestClient(dependencies);
   return {
-    members: createMemberDirectory(rest, settings),
-    accounts: createMemberAccounts(rest, settings),
+    members: createMemberDirectory(rest, dependencies),
+    accounts: createMemberAccounts(rest, dependencies),
+    catalogue: createCatalogueSource(rest, dependencies),
+    circulation: createCirculationDesk(rest, dependencies),
+    history: createLoanHistory(rest, dependencies),
   };
 }

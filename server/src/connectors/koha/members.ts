@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { Settings } from "../../config/settings";
+import type { ConnectorDependencies } from "../dependencies";
 import type { MemberDirectory } from "../library-system/members";
 import { escapeLikePattern, listInBatches } from "./filters";
 import {
@@ -29,7 +29,10 @@ function createWordFilter(word: string) {
   return [...nameFilters, { "me.cardnumber": { like: prefix } }];
 }
 
-export function createMemberDirectory(rest: RestClient, settings: Settings): MemberDirectory {
+export function createMemberDirectory(
+  rest: RestClient,
+  { settings }: ConnectorDependencies
+): MemberDirectory {
   async function listMembers(filter: object, embed = PATRON_EMBEDS) {
     const patrons = await rest.list("/patrons", patronSchema, { filter, embed });
     return patrons.map((patron) => toMemberRecord(patron, settings));

@@ -1,7 +1,6 @@
 import { addSeconds } from "date-fns/addSeconds";
 import { z } from "zod";
-import type { Clock } from "../../clock";
-import type { Settings } from "../../config/settings";
+import type { ConnectorDependencies } from "../dependencies";
 import { LibraryTimeoutError, LibraryUnavailableError } from "../library-system/errors";
 import { parseReply, type RestReply } from "./rest-reply";
 
@@ -27,7 +26,7 @@ export interface RestClient {
   list<Row>(path: string, rowSchema: z.ZodType<Row>, request?: RestRequest): Promise<Row[]>;
 }
 
-export function createRestClient(settings: Settings, clock: Clock): RestClient {
+export function createRestClient({ settings, clock }: ConnectorDependencies): RestClient {
   let token: { value: string; expiresAt: Date } | undefined;
   let pendingToken: Promise<string> | undefined;
 

@@ -1,4 +1,7 @@
 import type { MemberAccounts } from "./accounts";
+import type { CatalogueSource } from "./catalogue";
+import type { CirculationDesk } from "./circulation";
+import type { LoanHistory } from "./history";
 import type { MemberDirectory } from "./members";
 
 /**
@@ -8,4 +11,7 @@ import type { MemberDirectory } from "./members";
 export interface LibrarySystem {
   members: MemberDirectory;
   accounts: MemberAccounts;
+  catalogue: CatalogueSource;
+  circulation: CirculationDesk;
+  history: LoanHistory;
 }

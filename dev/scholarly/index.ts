@@ -1,0 +1,3 @@
+export function startScholarlyStandIn() {
+  return Promise.resolve({ environment: {}, close: () => Promise.resolve() });
+}

@@ -1,0 +1,1 @@
+export type CatalogueSource = Record<string, never>;

@@ -1,0 +1,1 @@
+export type CirculationDesk = Record<string, never>;

@@ -1,0 +1,1 @@
+export type LoanHistory = Record<string, never>;
