@@ -1,3 +1,2 @@
 /** A "demo-" project needs no account, and the Firebase SDKs never contact Google for it. */
 export const DEV_PROJECT_ID = "demo-lamplight";
-export const LOOPBACK_HOST = "127.0.0.1";

@@ -6,7 +6,8 @@ export async function setUpBackend(options?: Parameters<typeof startTestBackend>
   const backend = await startTestBackend(options);
   afterEach(() => {
     backend.clock.reset();
-    backend.standIn?.faults.clear();
+    backend.standIn?.reset();
+    backend.sms.faults.clear();
   });
   afterAll(() => backend.close());
   return backend;

@@ -82,4 +82,5 @@ export const accountCallables = {
     request: z.object({ card: cardNumberSchema, photo: photoSchema }),
     response: z.object({ photoVersion: z.string() }),
   },
+  deleteMyData: { request: z.object({}), response: z.object({}) },
 };

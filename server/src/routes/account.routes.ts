@@ -1,5 +1,6 @@
-import { ACCOUNT_ROLES, STAFF_ROLES } from "@lamplight/contracts";
+import { ACCOUNT_ROLES, MEMBER_ROLES, STAFF_ROLES } from "@lamplight/contracts";
 import { getLoans, getMember } from "../controllers/account.controller";
+import { deleteMyData } from "../controllers/personal-data.controller";
 import { getMemberPhoto, setMemberPhoto } from "../controllers/photo.controller";
 import { STANDARD_CAPACITY, THROTTLED_CAPACITY } from "./capacity";
 import { defineRoute } from "./route";
@@ -24,5 +25,10 @@ export const accountRoutes = [
     roles: STAFF_ROLES,
     capacity: STANDARD_CAPACITY,
     controller: setMemberPhoto,
+  }),
+  defineRoute("deleteMyData", {
+    roles: MEMBER_ROLES,
+    capacity: STANDARD_CAPACITY,
+    controller: deleteMyData,
   }),
 ];
