@@ -1,3 +1,43 @@
-export const MEMBER_REFUSAL_CODES = [] as const;
+import { z } from "zod";
+import { cardNumberSchema } from "../fields/barcode";
+import { requestIdSchema } from "../fields/ids";
+import { moneySchema } from "../fields/money";
+import { createRequiredTextSchema, createTextSchema } from "../fields/text";
+import { typedAmountSchema } from "../fields/typed-amount";
+import { memberSchema } from "./account";
 
-export const memberCallables = {};
+export const MEMBER_REFUSAL_CODES = ["PAYMENT_EXCEEDS_BALANCE"] as const;
+
+export const MEMBER_QUERY_MAX_LENGTH = 50;
+export const MEMBER_PAGE_SIZE = 20;
+
+const paymentAmountSchema = z
+  .int("Enter a valid amount.")
+  .positive("Enter an amount that is more than zero.");
+const paymentNoteSchema = createTextSchema("note", 200);
+
+export const paymentFormSchema = z.object({
+  amount: typedAmountSchema.pipe(paymentAmountSchema),
+  note: paymentNoteSchema,
+});
+
+export const memberCallables = {
+  searchMembers: {
+    request: z.object({
+      query: createRequiredTextSchema("name or card number", MEMBER_QUERY_MAX_LENGTH),
+      page: z.int().min(1).max(10_000).default(1),
+    }),
+    response: z.object({ total: z.int(), members: z.array(memberSchema) }),
+  },
+  recordPayment: {
+    request: z.object({
+      card: cardNumberSchema,
+      /** Minor units. */
+      amount: paymentAmountSchema,
+      note: paymentNoteSchema.default(""),
+      requestId: requestIdSchema,
+    }),
+    /** The balance that the library system reports after the payment. */
+    response: z.object({ finesTotal: moneySchema }),
+  },
+};

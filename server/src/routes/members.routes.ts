@@ -1,3 +1,12 @@
-import type { Route } from "./route";
+import { STAFF_ROLES } from "@lamplight/contracts";
+import { searchMembers } from "../controllers/members.controller";
+import { recordPayment } from "../controllers/payment.controller";
+import { STANDARD_CAPACITY } from "./capacity";
+import { defineRoute } from "./route";
 
-export const memberRoutes: Route[] = [];
+const staffAccess = { roles: STAFF_ROLES, capacity: STANDARD_CAPACITY };
+
+export const memberRoutes = [
+  defineRoute("searchMembers", { ...staffAccess, controller: searchMembers }),
+  defineRoute("recordPayment", { ...staffAccess, controller: recordPayment }),
+];
