@@ -35,6 +35,37 @@ service cloud.firestore {
       allow read: if isStaff() || isOwner(resource.data.memberId);
     }
 
+    // Only the server creates a suggestion, because it enforces the limit on pending ones.
+    match /suggestions/{suggestionId} {
+      function isOwnPendingSuggestion() {
+        return isOwner(resource.data.memberId) && resource.data.status == 'pending';
+      }
+
+      function isText(value, maxLength) {
+        return value is string && value.size() <= maxLength && value.matches('\\P{Cc}*');
+      }
+
+      function isRequiredText(value, maxLength) {
+        return isText(value, maxLength) && value.trim() != '';
+      }
+
+      // The limits are SUGGESTION_MAX_LENGTHS in contracts/.
+      function isValidTextEdit() {
+        let edited = request.resource.data;
+        return edited.diff(resource.data).affectedKeys().hasOnly(['title', 'author', 'identifier', 'reason'])
+          && isRequiredText(edited.title, 300)
+          && isRequiredText(edited.author, 200)
+          && isText(edited.identifier, 200)
+          && isText(edited.reason, 300);
+      }
+
+      allow read: if isStaff() || isOwner(resource.data.memberId);
+      // Lets the owner's transaction find out that the document has already been deleted.
+      allow get: if resource == null && request.auth != null && hasSession();
+      allow update: if isOwnPendingSuggestion() && isValidTextEdit();
+      allow delete: if isOwnPendingSuggestion();
+    }
+
     match /staffUsers/{staffId} {
       allow read: if isStaff();
     }
