@@ -4,7 +4,7 @@ import { createTextSchema } from "./text";
 export const ISBN_OR_DOI_MAX_LENGTH = 200;
 
 // A DOI may follow "doi:", the doi.org resolver or a publisher's URL.
-const DOI_PATTERN = /(?:^|[\s:/])(10\.\d{4,9}(?:\.\d+)*\/\S+?)[.,;]?$/;
+const DOI_PATTERN = /(?:^|[\s:/])(10\.\d{4,9}(?:\.\d+)*\/\S+?)[.,;]*$/;
 const ISBN_PATTERN = /^(?:ISBN(?:1[03])?:?)?(\d{9}[\dX]|\d{13})$/;
 const PARTIAL_ISBN_PATTERN = /^(?:ISBN|\d+X?$)/;
 const ISBN_SEPARATORS = /[\s\p{Pd}]/gu;
