@@ -1,0 +1,3 @@
+export type ForgotPinRouteParams = { ForgotPin: undefined };
+
+export const forgotPinRoutes = null;

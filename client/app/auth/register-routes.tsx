@@ -1,0 +1,3 @@
+export type RegisterRouteParams = { Register: undefined };
+
+export const registerRoutes = null;

@@ -1,0 +1,3 @@
+export type SuggestRouteParams = { Suggest: undefined };
+
+export const suggestRoutes = null;

@@ -1,0 +1,6 @@
+export type ApplicationsRouteParams = {
+  Applications: undefined;
+  ApplicationDetail: { applicationId: string };
+};
+
+export const applicationsRoutes = null;

@@ -1,0 +1,3 @@
+export type CirculationRouteParams = { Circulation: undefined };
+
+export const circulationRoutes = null;

@@ -1,0 +1,3 @@
+export type MembersRouteParams = { Members: undefined; MemberDetail: { card: string } };
+
+export const membersRoutes = null;

@@ -1,0 +1,3 @@
+export type SuggestionsRouteParams = { Suggestions: undefined };
+
+export const suggestionsRoutes = null;

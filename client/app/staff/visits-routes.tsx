@@ -1,0 +1,3 @@
+export type VisitsRouteParams = { Visits: undefined };
+
+export const visitsRoutes = null;

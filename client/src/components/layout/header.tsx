@@ -1,0 +1,50 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { TABS } from "@/src/constants/tabs";
+import { IconButton } from "../ui/icon-button";
+import { Text } from "../ui/text";
+
+export interface HeaderProps {
+  title: string;
+  /** Icon buttons at the right. */
+  headerActions?: ReactNode;
+  /** Replaces the Back button's default action. */
+  onBack?(): void;
+}
+
+/** A tab's header has the Settings gear. Any other route's header has Back. */
+export function Header({ title, headerActions, onBack }: HeaderProps) {
+  const navigation = useNavigation();
+  const isTab = useRoute().name in TABS;
+  return (
+    <View className="flex-row items-center gap-3 px-4 py-2">
+      {!isTab && (
+        <IconButton
+          variant="outlined"
+          icon="arrow-back"
+          label="Back"
+          onPress={onBack ?? navigation.goBack}
+        />
+      )}
+      <Text
+        role="heading"
+        variant={isTab ? "display" : "title"}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className="flex-1"
+      >
+        {title}
+      </Text>
+      {headerActions}
+      {isTab && (
+        <IconButton
+          variant="outlined"
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => navigation.navigate("Settings")}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { useEffect } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SHADOWS } from "@/src/constants/tokens";
+import { TONES } from "@/src/constants/tones";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { hideToast, useToastStore, type Toast } from "@/src/stores/toast-store";
+import { FadeIn } from "../ui/fade-in";
+import { Icon } from "../ui/icon";
+import { Text } from "../ui/text";
+
+const TOAST_DURATION_MS = 4000;
+
+const FILLS = {
+  success: { backgroundClass: "bg-good", color: "onBrand" },
+  info: { backgroundClass: "bg-brand", color: "onBrand" },
+  warning: { backgroundClass: "bg-lamp", color: "onLamp" },
+  danger: { backgroundClass: "bg-bad", color: "onBrand" },
+} as const;
+
+function ToastView({ toast }: { toast: Toast }) {
+  const insets = useSafeAreaInsets();
+  const { backgroundClass, color } = FILLS[toast.tone];
+  useAnnouncement(toast.message);
+
+  useEffect(() => {
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <FadeIn
+      offsetY={-24}
+      style={{
+        position: "absolute",
+        top: insets.top + 8,
+        left: 12,
+        right: 12,
+        pointerEvents: "none",
+      }}
+    >
+      <View
+        role="status"
+        style={SHADOWS.raised}
+        className={`flex-row items-center gap-3 rounded-2xl p-4 ${backgroundClass}`}
+      >
+        <Icon name={TONES[toast.tone].icon} size={24} color={color} />
+        <Text weight="medium" color={color} className="flex-1">
+          {toast.message}
+        </Text>
+      </View>
+    </FadeIn>
+  );
+}
+
+export function ToastHost() {
+  const toast = useToastStore((state) => state.toast);
+  return toast && <ToastView key={toast.id} toast={toast} />;
+}

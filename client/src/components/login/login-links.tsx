@@ -1,0 +1,36 @@
+import { isStaffRole, type AccountRole } from "@lamplight/contracts";
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { Button } from "../ui/button";
+import { Text } from "../ui/text";
+
+function Hint({ children }: { children: string }) {
+  return (
+    <Text variant="detail" color="inkSoft" className="text-center">
+      {children}
+    </Text>
+  );
+}
+
+/** The ways to get a card or a PIN, for the selected role. */
+export function LoginLinks({ role }: { role: AccountRole }) {
+  const navigation = useNavigation();
+  if (isStaffRole(role)) return <Hint>Forgot your PIN? Your Koha administrator resets it.</Hint>;
+
+  return (
+    <View className="-mt-2 gap-1">
+      <View className="flex-row flex-wrap justify-center gap-x-4">
+        <Button
+          variant="text"
+          label="Forgot PIN"
+          onPress={() => navigation.navigate("ForgotPin")}
+        />
+        {role === "student" && (
+          <Button variant="text" label="Register" onPress={() => navigation.navigate("Register")} />
+        )}
+      </View>
+      <Hint>Have a card but no PIN? Use Forgot PIN.</Hint>
+      {role === "faculty" && <Hint>No card yet? Ask the library staff for one.</Hint>}
+    </View>
+  );
+}

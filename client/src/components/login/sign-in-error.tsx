@@ -1,0 +1,23 @@
+import { useCountdown } from "@/src/hooks/useCountdown";
+import type { AppError } from "@/src/utils/app-error";
+import { formatCountdown } from "@/src/utils/dates";
+import { ErrorNotice } from "../ui/error-notice";
+import { Notice } from "../ui/notice";
+
+export function SignInError({ error, onRetry }: { error: AppError; onRetry(): void }) {
+  const secondsLeft = useCountdown(error.retryAt);
+
+  if (!error.retryAt) {
+    return <ErrorNotice error={error} onRetry={error.isRetryable ? onRetry : undefined} />;
+  }
+  if (secondsLeft === 0) return <Notice message="You can try to sign in again now." />;
+  return (
+    <Notice
+      tone="danger"
+      icon="lock-closed"
+      title="Too many attempts"
+      message={`Sign-in is locked. Try again in ${formatCountdown(secondsLeft)}.`}
+      announcement={error.message}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { Pressable, View } from "react-native";
+import { Text } from "./text";
+
+interface SegmentedToggleProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+  disabled?: boolean;
+}
+
+export function SegmentedToggle<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled = false,
+}: SegmentedToggleProps<Value>) {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row rounded-full border border-hairline bg-sunken ${disabled ? "opacity-40" : ""}`}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            disabled={disabled}
+            onPress={() => !isSelected && onChange(option.value)}
+            className="min-h-12 flex-1 p-1 active:opacity-70"
+          >
+            <View
+              className={`grow items-center justify-center rounded-full px-1 ${isSelected ? "bg-brand" : "bg-sunken"}`}
+            >
+              <Text
+                variant="label"
+                weight="semibold"
+                color={isSelected ? "onBrand" : "inkSoft"}
+                maxFontSizeMultiplier={1.4}
+                className="text-center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+import { soundPreference } from "@/src/services/preferences";
+import { usePreference } from "./usePreference";
+
+export function useSoundPreference() {
+  return usePreference(soundPreference);
+}

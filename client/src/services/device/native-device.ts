@@ -1,0 +1,11 @@
+import { NativeDatePicker } from "@/src/components/ui/native-date-picker";
+import type { Device } from "../dependencies";
+import { raiseBrightness, restoreBrightness } from "./brightness";
+import { playLampSound } from "./lamp-sound";
+
+export const nativeDevice: Device = {
+  DatePicker: NativeDatePicker,
+  playLampSound,
+  raiseBrightness,
+  restoreBrightness,
+};

@@ -1,0 +1,41 @@
+import "./browser.css";
+import { Asset } from "expo-asset";
+import { browserLocalPersistence } from "firebase/auth";
+import lampSound from "@/assets/lamp.wav";
+import type { AppDependencies, Device } from "@/src/services/dependencies";
+import { createFirebaseBackend } from "@/src/services/firebase/firebase-backend";
+import { createEmulatorClients } from "../emulator-clients";
+import { installBarcodeDetector } from "./barcode-detector";
+import { BrowserDatePicker } from "./browser-date-picker";
+
+async function playLampSound(): Promise<void> {
+  try {
+    await new Audio(Asset.fromModule(lampSound).uri).play();
+  } catch (error) {
+    // A browser refuses audio before the first user gesture, like a phone on silent.
+    if (!(error instanceof DOMException && error.name === "NotAllowedError")) throw error;
+  }
+}
+
+/** A page cannot set the brightness, so the requested level is recorded for tests to read. */
+async function recordBrightness(level: "raised" | "normal"): Promise<void> {
+  document.documentElement.dataset.brightness = level;
+}
+
+const browserDevice: Device = {
+  DatePicker: BrowserDatePicker,
+  playLampSound,
+  raiseBrightness: () => recordBrightness("raised"),
+  restoreBrightness: () => recordBrightness("normal"),
+};
+
+/** Stand-ins for the phone-only modules. localStorage replaces the secure store. */
+export function createBrowserDependencies(): AppDependencies {
+  installBarcodeDetector();
+  return {
+    backend: createFirebaseBackend(() =>
+      createEmulatorClients(location.hostname, browserLocalPersistence)
+    ),
+    device: browserDevice,
+  };
+}
