@@ -7,15 +7,15 @@ import { removeHold } from "./holds";
 
 export type NewPatron = Pick<PatronRow, "surname" | "category_id"> & Partial<PatronRow>;
 
-/** "asha.kulkarni", then "asha.kulkarni1". */
-function generateUserid(database: KohaDatabase, { firstname, surname }: NewPatron): string {
+/** "asha.kulkarni", with the patron's id appended if that is taken. */
+function generateUserid(
+  database: KohaDatabase,
+  patronId: number,
+  { firstname, surname }: NewPatron
+): string {
   const names = firstname ? [firstname, surname] : [surname];
-  const prefix = names.map((name) => foldText(name).replace(/\P{L}/gu, "")).join(".");
-  let userid = prefix;
-  for (let suffix = 1; database.patrons.findBy("userid", userid); suffix += 1) {
-    userid = `${prefix}${suffix}`;
-  }
-  return userid;
+  const userid = names.map((name) => foldText(name).replace(/\P{L}/gu, "")).join(".");
+  return database.patrons.findBy("userid", userid) ? `${userid}${patronId}` : userid;
 }
 
 /** The highest numeric card plus one, or no card at all when `autoMemberNum` is off. */
@@ -31,9 +31,10 @@ function generateCardNumber(database: KohaDatabase): string | null {
 }
 
 export function addPatron(database: KohaDatabase, fields: NewPatron): PatronRow {
+  const patronId = database.patrons.allocateId();
   const today = database.getToday();
   return database.patrons.insert({
-    patron_id: database.patrons.allocateId(),
+    patron_id: patronId,
     firstname: null,
     middle_name: null,
     library_id: LIBRARY.id,
@@ -55,7 +56,7 @@ export function addPatron(database: KohaDatabase, fields: NewPatron): PatronRow 
     enrolment_number: null,
     ...fields,
     cardnumber: fields.cardnumber || generateCardNumber(database),
-    userid: fields.userid || generateUserid(database, fields),
+    userid: fields.userid || generateUserid(database, patronId, fields),
   });
 }
 
@@ -81,25 +82,22 @@ export function deletePatron(database: KohaDatabase, patron: PatronRow): void {
 }
 
 /**
- * Returns the first of `candidates` that has `password`. The lock and the failure count are those
- * of the first candidate, even when the caller meant the second.
+ * Returns the first of `candidates` that has `password`, unless it is locked. A failure is counted
+ * on the first candidate, even when the caller meant the second.
  */
 export function authenticatePatron(
   database: KohaDatabase,
   candidates: PatronRow[],
   password: string
 ): PatronRow | undefined {
-  const [firstCandidate] = candidates;
+  const matchedPatron = candidates.find((candidate) => candidate.password === password);
+  const patron = matchedPatron ?? candidates[0];
   const maxAttemptCount = database.settings.preferences.FailedLoginAttempts ?? Infinity;
-  if (!firstCandidate || firstCandidate.login_attempts >= maxAttemptCount) return undefined;
+  if (!patron || patron.login_attempts >= maxAttemptCount) return undefined;
 
-  const patron = candidates.find((candidate) => candidate.password === password);
-  if (patron) {
-    database.patrons.update(patron, { login_attempts: 0 });
-  } else {
-    database.patrons.update(firstCandidate, { login_attempts: firstCandidate.login_attempts + 1 });
-  }
-  return patron;
+  const attemptCount = matchedPatron ? 0 : patron.login_attempts + 1;
+  database.patrons.update(patron, { login_attempts: attemptCount });
+  return matchedPatron;
 }
 
 export function getFullName({ firstname, surname }: PatronRow): string {

@@ -82,6 +82,7 @@ function createPatron(request: RouteRequest): Reply {
       ...serializePatron(request, patron),
       date_enrolled: patron.date_enrolled + timeSuffix,
       expiry_date: fields.expiry_date ?? patron.expiry_date + timeSuffix,
+      login_attempts: undefined,
       updated_on: null,
     },
   };
