@@ -14,6 +14,7 @@ export * from "./fields/date";
 export * from "./fields/ids";
 export * from "./fields/mobile";
 export * from "./fields/money";
+export * from "./fields/person";
 export * from "./fields/photo";
 export * from "./fields/pin";
 export * from "./fields/text";

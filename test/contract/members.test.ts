@@ -22,6 +22,7 @@ function createNewMember(name = "Priya Bansal") {
     email: null,
     cardNumber,
     enrolmentNumber: cardNumber,
+    creationKey: "application-1",
   };
 }
 
@@ -165,6 +166,12 @@ describe("creating a member", () => {
       });
     }
   );
+
+  it("stores the creation key on the record", async () => {
+    const newMember = createNewMember();
+    await members.create(newMember);
+    expect((await members.findByCard(newMember.cardNumber))?.creationKey).toBe("application-1");
+  });
 
   it("returns null for a card number that is taken", async () => {
     const { cardNumber } = await fixtures.createMember({ role: "student" });

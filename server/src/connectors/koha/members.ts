@@ -21,7 +21,8 @@ const PASSWORD_POLICY_REASON =
 const patronIdSchema = z.object({ patron_id: z.int().transform(String) });
 
 function createWordFilter(word: string) {
-  const prefix = `${escapeLikePattern(word)}%`;
+  // Names are stored as typed, so "_" stands for either form of the apostrophe in "D'Souza".
+  const prefix = `${escapeLikePattern(word).replace(/(?<=.)['’]/g, "_")}%`;
   const nameFilters = NAME_FIELDS.flatMap((field) =>
     // "% " and "%." find a later word of the field, as in "Anil Kumar" and "R.Kavitha".
     [prefix, `% ${prefix}`, `%.${prefix}`].map((like) => ({ [`me.${field}`]: { like } }))

@@ -7,6 +7,8 @@ export const PHONE_FIELDS = ["mobile", "sms_number", "phone"] as const;
 export const NAME_FIELDS = ["firstname", "middle_name", "surname"] as const;
 export const PATRON_EMBEDS = ["account_balance", "checkouts+count", "overdues+count"];
 
+const CREATION_NOTE_PATTERN = /Added by Lamplight \(([^)]+)\)/;
+
 const optionalText = z.string().nullable().default(null);
 
 export const patronSchema = z.object({
@@ -21,6 +23,7 @@ export const patronSchema = z.object({
   sms_number: optionalText,
   phone: optionalText,
   email: optionalText,
+  staff_notes: optionalText,
   expiry_date: z.iso.date().nullable(),
   restricted: z.boolean(),
   patron_card_lost: z.boolean().nullable(),
@@ -50,6 +53,7 @@ export function toMemberRecord(
     balance: toMinorUnits(patron.account_balance),
     loanCount: patron.checkouts_count,
     overdueCount: patron.overdues_count,
+    creationKey: patron.staff_notes?.match(CREATION_NOTE_PATTERN)?.[1] ?? null,
   };
 }
 
@@ -68,6 +72,7 @@ export function toNewPatron(member: NewMember, settings: Settings) {
     library_id: settings.KOHA_LIBRARY_ID,
     mobile: member.mobile,
     email: member.email,
+    staff_notes: `Added by Lamplight (${member.creationKey})`,
     extended_attributes: member.enrolmentNumber
       ? [{ type: settings.KOHA_ENROLMENT_ATTRIBUTE, value: member.enrolmentNumber }]
       : [],

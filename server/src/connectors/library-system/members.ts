@@ -19,6 +19,8 @@ export interface MemberRecord {
   balance: number;
   loanCount: number;
   overdueCount: number;
+  /** The `creationKey` that the app created the record with. Null for any other record. */
+  creationKey: string | null;
 }
 
 export interface NewMember {
@@ -29,6 +31,8 @@ export interface NewMember {
   /** The library system keeps card numbers unique, so a repeated create cannot add a second member. */
   cardNumber: string;
   enrolmentNumber: string | null;
+  /** Stored on the record, so that a retry can tell its own member from someone else's. */
+  creationKey: string;
 }
 
 export type SetPinResult = { isSaved: true } | { isSaved: false; reason: string };
