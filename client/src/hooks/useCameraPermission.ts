@@ -1,0 +1,25 @@
+import { PermissionStatus, useCameraPermissions } from "expo-camera";
+import { useEffect } from "react";
+import { AppState, Linking } from "react-native";
+import { logFailure } from "@/src/utils/app-error";
+
+export function useCameraPermission() {
+  const [permission, requestPermission, readPermission] = useCameraPermissions();
+
+  // The user can change the permission in the system settings and then return to the app.
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "active") readPermission().catch(logFailure("getCameraPermissions"));
+    });
+    return () => subscription.remove();
+  }, [readPermission]);
+
+  return {
+    /** All three are false until the permission has been read. */
+    isGranted: permission?.status === PermissionStatus.GRANTED,
+    isDenied: permission?.status === PermissionStatus.DENIED,
+    isUndetermined: permission?.status === PermissionStatus.UNDETERMINED,
+    requestPermission: () => requestPermission().catch(logFailure("requestCameraPermissions")),
+    openSettings: () => Linking.openSettings().catch(logFailure("Linking.openSettings")),
+  };
+}
