@@ -26,6 +26,7 @@ describe("searchMembers", () => {
     ["R. Kavitha", "kavitha r."],
     ["R.Kavitha", "R Kavitha"],
     ["Maria D'Souza", "d’souza"],
+    ["Maria D’Souza", "d'souza"],
     ["अनिल शर्मा", "शर्मा अनिल"],
     ["Meera Rao", "Dr. Rao"],
   ])("finds %j by %j", async (name, query) => {

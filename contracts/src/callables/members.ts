@@ -1,12 +1,19 @@
 import { z } from "zod";
 import { cardNumberSchema } from "../fields/barcode";
 import { requestIdSchema } from "../fields/ids";
+import { mobileSchema } from "../fields/mobile";
 import { moneySchema } from "../fields/money";
+import { emailSchema, personNameSchema } from "../fields/person";
+import { newPinSchema } from "../fields/pin";
 import { createRequiredTextSchema, createTextSchema } from "../fields/text";
 import { typedAmountSchema } from "../fields/typed-amount";
 import { memberSchema } from "./account";
 
-export const MEMBER_REFUSAL_CODES = ["PAYMENT_EXCEEDS_BALANCE"] as const;
+export const MEMBER_REFUSAL_CODES = [
+  "PAYMENT_EXCEEDS_BALANCE",
+  "CARD_TAKEN",
+  "DUPLICATE_MEMBER",
+] as const;
 
 export const MEMBER_QUERY_MAX_LENGTH = 50;
 export const MEMBER_PAGE_SIZE = 20;
@@ -19,6 +26,17 @@ const paymentNoteSchema = createTextSchema("note", 200);
 export const paymentFormSchema = z.object({
   amount: typedAmountSchema.pipe(paymentAmountSchema),
   note: paymentNoteSchema,
+});
+
+export const facultyFormSchema = z.object({
+  name: personNameSchema,
+  card: cardNumberSchema,
+  mobile: mobileSchema,
+  email: z
+    .string()
+    .optional()
+    .transform((text) => text?.trim() || undefined)
+    .pipe(emailSchema.optional()),
 });
 
 export const memberCallables = {
@@ -39,5 +57,13 @@ export const memberCallables = {
     }),
     /** The balance that the library system reports after the payment. */
     response: z.object({ finesTotal: moneySchema }),
+  },
+  addFacultyMember: {
+    request: facultyFormSchema.extend({ requestId: requestIdSchema }),
+    response: z.object({ memberId: z.string(), cardNumber: z.string() }),
+  },
+  resetMemberPin: {
+    request: z.object({ card: cardNumberSchema, newPin: newPinSchema, requestId: requestIdSchema }),
+    response: z.object({}),
   },
 };

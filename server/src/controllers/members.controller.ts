@@ -1,6 +1,8 @@
 import { MEMBER_PAGE_SIZE, type ParsedRequest } from "@lamplight/contracts";
-import { toMember } from "../domain/member";
+import { requireMemberByCard, toMember } from "../domain/member";
+import { setMemberPin } from "../domain/member-pin";
 import { getSearchWords } from "../domain/member-query";
+import { runOperation } from "../domain/operation";
 import type { SessionContext } from "../middleware/context";
 
 async function findMemberPage(
@@ -22,4 +24,27 @@ export async function searchMembers(
 ) {
   const { total, members } = await findMemberPage(request, context);
   return { total, members: members.map((record) => toMember(record, context)) };
+}
+
+export function resetMemberPin(request: ParsedRequest<"resetMemberPin">, context: SessionContext) {
+  return runOperation(
+    {
+      name: "resetMemberPin",
+      request,
+      async prepare() {
+        const record = await requireMemberByCard(request.card, context);
+        return {
+          lockKeys: [`member:${record.memberId}`],
+          subject: { memberId: record.memberId },
+          async execute() {
+            await setMemberPin(record, request.newPin, context);
+            return {};
+          },
+        };
+      },
+      // Setting a PIN is idempotent, so a retry repeats it.
+      recover: () => Promise.resolve(null),
+    },
+    context
+  );
 }

@@ -7,8 +7,6 @@ const HONORIFIC_PREFIX = /^(?:(?:dr|prof|mrs?|ms)[.\s]+)+(?=\S)/i;
 export function getSearchWords(query: string): string[] {
   const words = query
     .replace(HONORIFIC_PREFIX, "")
-    // iOS types a curly apostrophe.
-    .replace(/[‘’]/g, "'")
     .split(/[\s,.]+/)
     .filter(Boolean);
   return words.sort((first, second) => second.length - first.length).slice(0, MAX_WORD_COUNT);

@@ -1,5 +1,6 @@
 import { STAFF_ROLES } from "@lamplight/contracts";
-import { searchMembers } from "../controllers/members.controller";
+import { addFacultyMember } from "../controllers/faculty.controller";
+import { resetMemberPin, searchMembers } from "../controllers/members.controller";
 import { recordPayment } from "../controllers/payment.controller";
 import { STANDARD_CAPACITY } from "./capacity";
 import { defineRoute } from "./route";
@@ -9,4 +10,6 @@ const staffAccess = { roles: STAFF_ROLES, capacity: STANDARD_CAPACITY };
 export const memberRoutes = [
   defineRoute("searchMembers", { ...staffAccess, controller: searchMembers }),
   defineRoute("recordPayment", { ...staffAccess, controller: recordPayment }),
+  defineRoute("addFacultyMember", { ...staffAccess, controller: addFacultyMember }),
+  defineRoute("resetMemberPin", { ...staffAccess, controller: resetMemberPin }),
 ];
