@@ -1,3 +1,6 @@
+import { Tab } from "../common/tab-navigator";
+import { SuggestScreen } from "./suggest-screen";
+
 export type SuggestRouteParams = { Suggest: undefined };
 
-export const suggestRoutes = null;
+export const suggestRoutes = <Tab.Screen name="Suggest" getComponent={() => SuggestScreen} />;

@@ -11,6 +11,7 @@ import type { MemberCategory } from "../roles";
 export const SUGGESTION_REFUSAL_CODES = [
   "SUGGESTION_LIMIT_REACHED",
   "SUGGESTION_NOT_FOUND",
+  "SUGGESTION_NOT_PENDING",
   "SUGGESTION_EDITED",
   "SUGGESTION_TRANSITION_INVALID",
   "WORK_NOT_FOUND",
@@ -53,8 +54,7 @@ export const suggestionTextSchema = z.object({
   reason: createTextSchema("reason", SUGGESTION_MAX_LENGTHS.reason).default(""),
 });
 
-export const staffNoteSchema = createTextSchema("note", STAFF_NOTE_MAX_LENGTH);
-
+export type SuggestionTextInput = z.input<typeof suggestionTextSchema>;
 export type SuggestionText = z.output<typeof suggestionTextSchema>;
 
 /** A document in `suggestions`. Each Firebase SDK has its own `Timestamp` class. */
@@ -84,7 +84,7 @@ export const suggestionCallables = {
       id: documentIdSchema,
       status: z.enum(SUGGESTION_STATUSES),
       /** Replaces the current note, which is kept when this field is absent. */
-      staffNote: staffNoteSchema.optional(),
+      staffNote: createTextSchema("note", STAFF_NOTE_MAX_LENGTH).optional(),
       /** The title that the staff user saw. The call is refused if the member has changed it. */
       expectedTitle: z.string().optional(),
     }),

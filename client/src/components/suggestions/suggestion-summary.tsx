@@ -1,0 +1,28 @@
+import { toLibraryDate } from "@lamplight/contracts";
+import { View } from "react-native";
+import { SUGGESTION_STATUS_BADGES } from "@/src/constants/suggestion-statuses";
+import { useLibraryProfile } from "@/src/hooks/useSession";
+import type { Suggestion } from "@/src/services/suggestions";
+import { formatDate } from "@/src/utils/dates";
+import { Badge } from "../ui/badge";
+import { Text } from "../ui/text";
+
+export function SuggestionSummary({ suggestion }: { suggestion: Suggestion }) {
+  const { timeZone } = useLibraryProfile();
+  const createdDate = toLibraryDate(new Date(suggestion.createdAt), timeZone);
+
+  return (
+    <View>
+      <View className="mb-2 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Badge {...SUGGESTION_STATUS_BADGES[suggestion.status]} />
+        <Text variant="caption" color="inkSoft" tabular>
+          Sent {formatDate(createdDate)}
+        </Text>
+      </View>
+      <Text weight="semibold">{suggestion.title}</Text>
+      <Text variant="detail" color="inkSoft">
+        {suggestion.author}
+      </Text>
+    </View>
+  );
+}
