@@ -1,6 +1,8 @@
+import { isMemberRole } from "@lamplight/contracts";
 import Constants from "expo-constants";
 import { View } from "react-native";
 import { Screen } from "@/src/components/layout/screen";
+import { DeleteDataRow } from "@/src/components/settings/delete-data-row";
 import { SignOutButton } from "@/src/components/settings/sign-out-button";
 import { Avatar } from "@/src/components/ui/avatar";
 import { Card } from "@/src/components/ui/card";
@@ -41,6 +43,11 @@ export function SettingsScreen() {
           onChange={setIsSoundOn}
         />
       </Card>
+      {isMemberRole(user.role) && (
+        <Card padded={false}>
+          <DeleteDataRow />
+        </Card>
+      )}
       <SignOutButton />
       <Text variant="caption" color="inkSoft" className="mt-auto text-center">
         Lamplight {Constants.expoConfig?.version}

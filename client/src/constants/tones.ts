@@ -8,3 +8,11 @@ export const TONES = {
 } as const;
 
 export type Tone = keyof typeof TONES;
+
+/** The solid version of each tone, for toasts and bands. */
+export const TONE_FILLS = {
+  info: { color: "onBrand", backgroundClass: "bg-brand" },
+  success: { color: "onBrand", backgroundClass: "bg-good" },
+  warning: { color: "onLamp", backgroundClass: "bg-lamp" },
+  danger: { color: "onBrand", backgroundClass: "bg-bad" },
+} as const;

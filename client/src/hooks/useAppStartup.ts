@@ -4,6 +4,7 @@ import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
 import { useEffect, useState } from "react";
+import { verifyRestoredSession } from "@/src/services/auth";
 import { monitorConnection } from "@/src/services/connection";
 import { restoreSession } from "@/src/services/session";
 import { loadStorage } from "@/src/services/storage";
@@ -27,5 +28,10 @@ export function useAppStartup(): { isReady: boolean } {
       });
   }, []);
 
-  return { isReady: isSessionRestored && (areFontsLoaded || fontError !== null) };
+  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+  useEffect(() => {
+    if (isReady) verifyRestoredSession().catch(logFailure("verifyRestoredSession"));
+  }, [isReady]);
+
+  return { isReady };
 }

@@ -9,13 +9,12 @@ export const cardCache = defineMemberCacheEntry<Member>("card", 1);
 export const photoCache = defineMemberCacheEntry<MemberPhoto>("photo", 1);
 export const loansCache = defineMemberCacheEntry<CallableResponse<"getLoans">>("loans", 1);
 
-/** Updates the cached card. Returns the server's current photo version. */
-export async function refreshCard(userId: string): Promise<{ photoVersion: string | null }> {
+export async function refreshCard(userId: string): Promise<CallableResponse<"getMember">> {
   const response = await callFunction("getMember", {});
   // Parsing drops the mobile number and e-mail address, which the card does not need.
   cardCache.write(userId, memberSchema.parse(response));
   updateLibraryProfile(response.library);
-  return { photoVersion: response.photoVersion };
+  return response;
 }
 
 /** Downloads the photo only when the cached one is not `photoVersion`. */

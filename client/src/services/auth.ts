@@ -1,6 +1,7 @@
-import type { CallableRequest } from "@lamplight/contracts";
+import { isStaffRole, type CallableRequest } from "@lamplight/contracts";
+import { getSessionUser } from "@/src/stores/session-store";
 import { cardCache } from "./account";
-import { callFunction } from "./call-function";
+import { callFunction, probeServer } from "./call-function";
 import { getDependencies, type AuthUser } from "./dependencies";
 import { sendRequest } from "./request";
 import { endSession, startSession } from "./session";
@@ -21,6 +22,19 @@ export function clearAuthUser(): Promise<void> {
   return getDependencies().backend.signOut();
 }
 
+/** Runs in the background at launch. A member's session is verified by the refresh of the card. */
+export async function verifyRestoredSession(): Promise<void> {
+  const user = getSessionUser();
+  if (!user) await clearOrphanedTokens();
+  else if (isStaffRole(user.role)) await probeServer();
+}
+
+/** Erases an account's tokens that outlived their session because sign-out was interrupted. */
+async function clearOrphanedTokens(): Promise<void> {
+  const authUser = await getDependencies().backend.getAuthUser();
+  if (authUser && authUser.role !== "applicant" && !getSessionUser()) await clearAuthUser();
+}
+
 export async function signIn(credentials: CallableRequest<"signIn">): Promise<void> {
   const { token, user, library, member } = await callFunction("signIn", credentials);
   await signInWithToken(token);
@@ -31,5 +45,10 @@ export async function signIn(credentials: CallableRequest<"signIn">): Promise<vo
 export async function signOut(): Promise<void> {
   // Sign-out must work offline. With the token erased, the server's record expires unused.
   await callFunction("signOut", {}, SIGN_OUT_TIMEOUT_MS).catch(() => undefined);
+  endSession({ hasExpired: false });
+}
+
+export async function deleteMyData(): Promise<void> {
+  await callFunction("deleteMyData", {});
   endSession({ hasExpired: false });
 }

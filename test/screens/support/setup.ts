@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
+import { AppState } from "react-native";
 import { useConnectionStore } from "@/src/stores/connection-store";
 import { useSessionStore } from "@/src/stores/session-store";
 import { useStorageStore } from "@/src/stores/storage-store";
@@ -21,6 +22,7 @@ configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  AppState.currentState = "active";
   useConnectionStore.setState(useConnectionStore.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());
   useStorageStore.setState({}, true);

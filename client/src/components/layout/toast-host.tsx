@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SHADOWS } from "@/src/constants/tokens";
-import { TONES } from "@/src/constants/tones";
+import { TONE_FILLS, TONES } from "@/src/constants/tones";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { hideToast, useToastStore, type Toast } from "@/src/stores/toast-store";
 import { FadeIn } from "../ui/fade-in";
@@ -11,16 +11,9 @@ import { Text } from "../ui/text";
 
 const TOAST_DURATION_MS = 4000;
 
-const FILLS = {
-  success: { backgroundClass: "bg-good", color: "onBrand" },
-  info: { backgroundClass: "bg-brand", color: "onBrand" },
-  warning: { backgroundClass: "bg-lamp", color: "onLamp" },
-  danger: { backgroundClass: "bg-bad", color: "onBrand" },
-} as const;
-
 function ToastView({ toast }: { toast: Toast }) {
   const insets = useSafeAreaInsets();
-  const { backgroundClass, color } = FILLS[toast.tone];
+  const { backgroundClass, color } = TONE_FILLS[toast.tone];
   useAnnouncement(toast.message);
 
   useEffect(() => {

@@ -1,0 +1,80 @@
+import type { Member } from "@lamplight/contracts";
+import { LinearGradient } from "expo-linear-gradient";
+import { View } from "react-native";
+import { CATEGORY_LABELS } from "@/src/constants/category-labels";
+import { useColors } from "@/src/hooks/useColors";
+import { useLibraryProfile } from "@/src/hooks/useSession";
+import { formatDate } from "@/src/utils/dates";
+import { LampGlow } from "../brand/lamp-glow";
+import { LampMark } from "../brand/lamp-mark";
+import { Avatar } from "../ui/avatar";
+import { Text } from "../ui/text";
+
+// Limits the face's height at large text sizes, so that the barcode stays on screen.
+const MAX_FONT_SCALE = 1.3;
+
+export function CardFace({ member, photoUri }: { member: Member; photoUri: string | undefined }) {
+  const colors = useColors();
+  const { collegeName } = useLibraryProfile();
+
+  return (
+    <LinearGradient
+      colors={[colors.night, colors.nightDeep]}
+      start={{ x: 1, y: 0 }}
+      end={{ x: 0, y: 1 }}
+    >
+      <View className="gap-4 overflow-hidden px-5 pb-5 pt-4">
+        <View className="absolute right-3 top-3 items-center justify-center">
+          <View className="absolute">
+            <LampGlow size={380} />
+          </View>
+          <LampMark size={56} />
+        </View>
+
+        <View className="pr-14">
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="lamp"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className="uppercase tracking-[2px]"
+          >
+            Library card
+          </Text>
+          <Text weight="semibold" color="onNight" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {collegeName}
+          </Text>
+        </View>
+
+        <View className="flex-row items-center gap-4">
+          <View className="rounded-full border-2 border-lamp p-[3px]">
+            <Avatar name={member.name} photoUri={photoUri} size={80} />
+          </View>
+          <View className="flex-1 gap-1.5">
+            <Text variant="title" color="onNight" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {member.name}
+            </Text>
+            <View className="self-start rounded-full bg-lamp px-3 py-0.5">
+              <Text
+                variant="label"
+                weight="semibold"
+                color="onLamp"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
+                {CATEGORY_LABELS[member.category]}
+              </Text>
+            </View>
+            <Text
+              variant="caption"
+              color="onNightSoft"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              className="mt-0.5"
+            >
+              {member.expiry ? `Valid until ${formatDate(member.expiry)}` : "No expiry date"}
+            </Text>
+          </View>
+        </View>
+      </View>
+    </LinearGradient>
+  );
+}
