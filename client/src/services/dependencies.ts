@@ -29,6 +29,8 @@ export interface DatePickerProps {
 
 export interface Device {
   DatePicker: ComponentType<DatePickerProps>;
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>;
   playLampSound(): Promise<void>;
   raiseBrightness(): Promise<void>;
   restoreBrightness(): Promise<void>;

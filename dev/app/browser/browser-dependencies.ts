@@ -24,6 +24,7 @@ async function recordBrightness(level: "raised" | "normal"): Promise<void> {
 
 const browserDevice: Device = {
   DatePicker: BrowserDatePicker,
+  openSettings: async () => alert("Allow the camera in the browser's site settings."),
   playLampSound,
   raiseBrightness: () => recordBrightness("raised"),
   restoreBrightness: () => recordBrightness("normal"),

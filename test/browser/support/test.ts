@@ -1,6 +1,6 @@
 import type { Environment } from "@lamplight/server/config/settings";
 import { test as baseTest, expect, type BrowserContext, type Page } from "@playwright/test";
-import { LOOPBACK_HOST } from "../../../dev/project";
+import { LOOPBACK_HOST } from "../../../dev/network/listen";
 import { startTestBackend, type TestBackend } from "../../support/backend";
 import { connectToBackend, startWebServer, type WebServer } from "./web-app";
 

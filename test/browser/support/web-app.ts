@@ -5,7 +5,7 @@ import { fileURLToPath } from "node:url";
 import type { BrowserContext } from "@playwright/test";
 import express from "express";
 import type { LaunchOptions } from "../../../dev/app/launch-options";
-import { LOOPBACK_HOST } from "../../../dev/project";
+import { LOOPBACK_HOST } from "../../../dev/network/listen";
 import type { TestBackend } from "../../support/backend";
 
 const BUILD_DIRECTORY = fileURLToPath(new URL("../../../dev/dist", import.meta.url));

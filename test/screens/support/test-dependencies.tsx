@@ -46,6 +46,7 @@ export function registerTestDependencies(
   };
   const device = {
     DatePicker: TestDatePicker,
+    openSettings: jest.fn(async () => undefined),
     playLampSound: jest.fn(async () => undefined),
     raiseBrightness: jest.fn(async () => undefined),
     restoreBrightness: jest.fn(async () => undefined),

@@ -1,3 +1,4 @@
+import { Linking } from "react-native";
 import { NativeDatePicker } from "@/src/components/ui/native-date-picker";
 import type { Device } from "../dependencies";
 import { raiseBrightness, restoreBrightness } from "./brightness";
@@ -5,6 +6,7 @@ import { playLampSound } from "./lamp-sound";
 
 export const nativeDevice: Device = {
   DatePicker: NativeDatePicker,
+  openSettings: () => Linking.openSettings(),
   playLampSound,
   raiseBrightness,
   restoreBrightness,
