@@ -6,7 +6,7 @@ export function startExpo(port: number, isLan: boolean): RunningProcess {
     directory: join(import.meta.dirname, ".."),
     environment: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     readyPattern: /Waiting on/,
-    onLine: (line) => /error|warn|failed/i.test(line) && console.error(line),
+    onLine: (line) => /error/i.test(line) && console.error(line),
   });
 }
 
