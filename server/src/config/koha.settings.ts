@@ -41,3 +41,5 @@ export const kohaSettingsSchema = z.object({
   /** The default is above a Koha worker's restart (7 s) and below the app's timeout (15 s). */
   KOHA_TIMEOUT_MS: z.coerce.number().int().positive().default(12_000),
 });
+
+export type KohaSettings = z.output<typeof kohaSettingsSchema>;

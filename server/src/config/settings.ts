@@ -26,11 +26,14 @@ export type Settings = z.output<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;
 
 /** Throws one error that names every missing or invalid setting, and none of their values. */
-export function parseSettings(environment: Environment): Settings {
+export function parseEnvironment<Values>(
+  schema: z.ZodType<Values>,
+  environment: Environment
+): Values {
   const values = Object.fromEntries(
     Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined])
   );
-  const result = settingsSchema.safeParse(values);
+  const result = schema.safeParse(values);
   if (result.success) return result.data;
 
   const problems = result.error.issues.map((issue) => {
@@ -38,4 +41,8 @@ export function parseSettings(environment: Environment): Settings {
     return values[name] === undefined ? `${name} is missing` : `${name}: ${issue.message}`;
   });
   throw new Error(`Invalid settings: ${[...new Set(problems)].join("; ")}.`);
+}
+
+export function parseSettings(environment: Environment): Settings {
+  return parseEnvironment(settingsSchema, environment);
 }

@@ -9,7 +9,7 @@ import { createRestClient } from "./rest-client";
 
 /** Connects to stock Koha 24.05 or later, with no plugin. */
 export function createKohaConnector(dependencies: ConnectorDependencies): LibrarySystem {
-  const rest = createRestClient(dependencies);
+  const rest = createRestClient(dependencies.settings, dependencies.clock);
   return {
     members: createMemberDirectory(rest, dependencies),
     accounts: createMemberAccounts(rest, dependencies),

@@ -1,6 +1,7 @@
 import { addSeconds } from "date-fns/addSeconds";
 import { z } from "zod";
-import type { ConnectorDependencies } from "../dependencies";
+import type { Clock } from "../../clock";
+import type { KohaSettings } from "../../config/koha.settings";
 import { LibraryTimeoutError, LibraryUnavailableError } from "../library-system/errors";
 import { parseReply, type RestReply } from "./rest-reply";
 
@@ -26,7 +27,7 @@ export interface RestClient {
   list<Row>(path: string, rowSchema: z.ZodType<Row>, request?: RestRequest): Promise<Row[]>;
 }
 
-export function createRestClient({ settings, clock }: ConnectorDependencies): RestClient {
+export function createRestClient(settings: KohaSettings, clock: Clock): RestClient {
   let token: { value: string; expiresAt: Date } | undefined;
   let pendingToken: Promise<string> | undefined;
 
