@@ -1,7 +1,7 @@
 import { CameraView, type CameraType } from "expo-camera";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useCameraAccess } from "@/src/hooks/useCameraAccess";
+import { useCameraPermission } from "@/src/hooks/useCameraPermission";
 import { usePhotoCapture } from "@/src/hooks/usePhotoCapture";
 import { Button } from "../ui/button";
 import { IconButton } from "../ui/icon-button";
@@ -18,11 +18,14 @@ interface PhotoCaptureSheetProps {
 
 /** The sheet is open, and holds the camera, for as long as it is mounted. */
 export function PhotoCaptureSheet({ initialFacing, onCapture, onClose }: PhotoCaptureSheetProps) {
-  const { isGranted, isDenied, openSettings } = useCameraAccess();
+  const { isGranted, isDenied, requestPermission, openSettings } = useCameraPermission();
   const { cameraRef, takePhoto, choosePhoto, isPending, hasFailed } = usePhotoCapture(onCapture);
   const [facing, setFacing] = useState(initialFacing);
   const [cameraState, setCameraState] = useState<"starting" | "ready" | "failed">("starting");
   const canUseCamera = !isDenied && cameraState !== "failed";
+
+  const requestPermissionOnOpen = useEffectEvent(requestPermission);
+  useEffect(() => void requestPermissionOnOpen(), []);
 
   const cameraButtons = (
     <View className="flex-row items-center gap-3">

@@ -1,0 +1,19 @@
+import { Button } from "./button";
+import { ErrorNotice } from "./error-notice";
+
+interface SubmitButtonProps {
+  label: string;
+  busy: boolean;
+  error: { message: string; isRetryable: boolean } | undefined;
+  onPress(): void;
+}
+
+/** A form's main button under its last error. It reads "Retry" when a retry can succeed. */
+export function SubmitButton({ label, busy, error, onPress }: SubmitButtonProps) {
+  return (
+    <>
+      <ErrorNotice error={error} />
+      <Button label={error?.isRetryable ? "Retry" : label} busy={busy} onPress={onPress} />
+    </>
+  );
+}
