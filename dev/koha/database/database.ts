@@ -22,6 +22,7 @@ export class KohaDatabase {
   readonly accountLines = new Table<AccountLineRow>("account_line_id", [
     "patron_id",
     "checkout_id",
+    "item_id",
   ]);
 
   constructor(readonly clock: Clock) {}

@@ -64,7 +64,6 @@ export interface KohaSettings {
 
 /** Koha's defaults, with the circulation rules of the library that was recorded. */
 export function createDefaultSettings(): KohaSettings {
-  const facultyRules = { ...STUDENT_CATEGORY, enrolmentDays: 1826, maxLoanCount: 10, loanDays: 30 };
   return {
     preferences: {
       AllFinesNeedOverride: true,
@@ -79,9 +78,15 @@ export function createDefaultSettings(): KohaSettings {
     },
     categories: {
       ST: { ...STUDENT_CATEGORY },
-      FAC: { ...facultyRules, name: "Faculty" },
-      S: { ...facultyRules, name: "Staff" },
-      ADM: { ...facultyRules, name: "Library administrator" },
+      FAC: {
+        ...STUDENT_CATEGORY,
+        name: "Faculty",
+        enrolmentDays: 1826,
+        maxLoanCount: 10,
+        loanDays: 30,
+      },
+      S: { ...STUDENT_CATEGORY, name: "Staff" },
+      ADM: { ...STUDENT_CATEGORY, name: "Library administrator" },
       PT: {
         ...STUDENT_CATEGORY,
         name: "Patron",

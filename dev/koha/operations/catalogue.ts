@@ -90,12 +90,15 @@ export function updateItem(database: KohaDatabase, item: ItemRow, changes: Parti
 
 /** Leaves no trace: Koha lists no deleted items, and the title's timestamp stays. */
 export function deleteItem(database: KohaDatabase, item: ItemRow): void {
-  const { checkouts, finishedCheckouts, holds, items } = database;
+  const { accountLines, checkouts, finishedCheckouts, holds, items } = database;
   if (checkouts.findBy("item_id", item.item_id)) {
     throw new Error(`Cannot delete item_id=${item.item_id}: it is checked out.`);
   }
   for (const checkout of finishedCheckouts.findAllBy("item_id", item.item_id)) {
     finishedCheckouts.update(checkout, { item_id: null });
+  }
+  for (const line of accountLines.findAllBy("item_id", item.item_id)) {
+    accountLines.update(line, { item_id: null });
   }
   for (const hold of holds.findAllBy("item_id", item.item_id)) holds.delete(hold);
   items.delete(item);

@@ -64,6 +64,8 @@ export function getPatronColumns({ embeds }: RouteRequest): Columns<PatronRow> {
   if (!embeds.includes("extended_attributes")) return PATRON_COLUMNS;
   return {
     ...PATRON_COLUMNS,
+    // Ambiguous without `me.`: the attributes table has the same column.
+    patron_id: undefined,
     "extended_attributes.type": ATTRIBUTE_TYPE_COLUMN,
     "extended_attributes.code": ATTRIBUTE_TYPE_COLUMN,
     "extended_attributes.value": ATTRIBUTE_VALUE_COLUMN,

@@ -64,3 +64,9 @@ export function parseBody<Body>(schema: z.ZodType<Body>, body: unknown): Body {
     .sort((left, right) => left.path.localeCompare(right.path));
   throw new ReplyError(buildValidationReply(400, errors));
 }
+
+export function parseId(pathId: string): number {
+  if (/^-?\d+$/.test(pathId)) return Number(pathId);
+  const error = { message: "Expected integer - got string.", path: "/id" };
+  throw new ReplyError(buildValidationReply(400, [error]));
+}

@@ -41,7 +41,8 @@ export async function createRestClient(credentials: RestCredentials): Promise<Re
       body: body ? JSON.stringify(body) : undefined,
       headers: {
         Accept: "application/json",
-        "Content-Type": "application/json",
+        // Koha answers 500 to some GET requests that declare a JSON body and have none.
+        ...(body !== undefined && body !== null && { "Content-Type": "application/json" }),
         ...headers,
         Authorization: `Bearer ${access_token}`,
       },

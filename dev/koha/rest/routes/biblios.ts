@@ -4,7 +4,7 @@ import { readMarcRecord } from "../../operations/catalogue";
 import { BIBLIO_COLUMNS, DELETED_BIBLIO_COLUMNS, MARC_BIBLIO_COLUMNS } from "../columns";
 import { LIST_PARAMETERS, selectPage } from "../list";
 import { INTERNAL_ERROR_REPLY, type Reply, ReplyError, requireFound } from "../replies";
-import type { Route, RouteRequest } from "../route";
+import { parseId, type Route, type RouteRequest } from "../route";
 import { serializeBiblio } from "../serializers";
 
 const FORMATS = [
@@ -24,7 +24,7 @@ function negotiateFormat({ accept }: RouteRequest) {
 }
 
 export function requireBiblio({ database, pathId }: RouteRequest): BiblioRow {
-  return requireFound(database.biblios.findById(Number(pathId)), "Bibliographic record");
+  return requireFound(database.biblios.findById(parseId(pathId)), "Bibliographic record");
 }
 
 function getBiblio(request: RouteRequest): Reply {

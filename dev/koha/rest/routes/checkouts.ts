@@ -14,7 +14,7 @@ import {
 import { CHECKOUT_COLUMNS } from "../columns";
 import { LIST_PARAMETERS, selectPage } from "../list";
 import { buildErrorReply, buildValidationReply, type Reply, requireFound } from "../replies";
-import { parseBody, type Route, type RouteRequest } from "../route";
+import { parseBody, parseId, type Route, type RouteRequest } from "../route";
 import { serializeCheckout } from "../serializers";
 import { requireBiblio } from "./biblios";
 import { requirePatron } from "./patrons";
@@ -44,7 +44,7 @@ function listBiblioCheckouts(request: RouteRequest): Reply {
 
 function getCheckout(request: RouteRequest): Reply {
   const { checkouts, finishedCheckouts } = request.database;
-  const checkoutId = Number(request.pathId);
+  const checkoutId = parseId(request.pathId);
   const checkout = checkouts.findById(checkoutId) ?? finishedCheckouts.findById(checkoutId);
   return { status: 200, body: serializeCheckout(request, requireFound(checkout, "Checkout")) };
 }
@@ -88,7 +88,10 @@ async function createCheckout(request: RouteRequest): Promise<Reply> {
 
   const previousCheckout = database.checkouts.findBy("item_id", item_id);
   if (previousCheckout?.patron_id === patron_id) {
-    return buildCreatedReply(request, renewCheckout(database, previousCheckout));
+    // Koha renews the loan, yet replies with the due date from before the renewal.
+    const reply = buildCreatedReply(request, previousCheckout);
+    renewCheckout(database, previousCheckout);
+    return reply;
   }
 
   // Koha takes no lock between its checks and its write. The loser of a race also gets a 201,
@@ -106,7 +109,7 @@ function buildCreatedReply(request: RouteRequest, checkout: CheckoutRow): Reply 
 }
 
 function requireOpenCheckout({ database, pathId }: RouteRequest): CheckoutRow {
-  return requireFound(database.checkouts.findById(Number(pathId)), "Checkout");
+  return requireFound(database.checkouts.findById(parseId(pathId)), "Checkout");
 }
 
 function getRenewability(request: RouteRequest): Reply {

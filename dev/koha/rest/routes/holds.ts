@@ -4,7 +4,7 @@ import { addHold, findPatronHold, removeHold } from "../../operations/holds";
 import { HOLD_COLUMNS, joinEmbeddedBiblio } from "../columns";
 import { LIST_PARAMETERS, selectPage } from "../list";
 import { buildErrorReply, type Reply, requireFound } from "../replies";
-import { parseBody, type Route, type RouteRequest } from "../route";
+import { parseBody, parseId, type Route, type RouteRequest } from "../route";
 import { serializeHold } from "../serializers";
 
 const newHoldSchema = z.object({
@@ -42,7 +42,7 @@ function createHold(request: RouteRequest): Reply {
 }
 
 function cancelHold({ database, pathId }: RouteRequest): Reply {
-  removeHold(database, requireFound(database.holds.findById(Number(pathId)), "Hold"));
+  removeHold(database, requireFound(database.holds.findById(parseId(pathId)), "Hold"));
   return { status: 204 };
 }
 

@@ -1,7 +1,7 @@
 import { ITEM_COLUMNS, joinEmbeddedBiblio } from "../columns";
 import { LIST_PARAMETERS, selectPage } from "../list";
 import { type Reply, requireFound } from "../replies";
-import type { Route, RouteRequest } from "../route";
+import { parseId, type Route, type RouteRequest } from "../route";
 import { serializeItem } from "../serializers";
 import { requireBiblio } from "./biblios";
 
@@ -15,7 +15,7 @@ function listItems(request: RouteRequest, scope?: object): Reply {
 }
 
 function getItem(request: RouteRequest): Reply {
-  const item = requireFound(request.database.items.findById(Number(request.pathId)), "Item");
+  const item = requireFound(request.database.items.findById(parseId(request.pathId)), "Item");
   return { status: 200, body: serializeItem(request, item) };
 }
 

@@ -8,7 +8,7 @@ import { addPatron, deletePatron } from "../../operations/patrons";
 import { getPatronColumns } from "../columns";
 import { LIST_PARAMETERS, selectPage } from "../list";
 import { buildErrorReply, type Reply, requireFound } from "../replies";
-import { parseBody, type Route, type RouteRequest } from "../route";
+import { parseBody, parseId, type Route, type RouteRequest } from "../route";
 import { serializeAttributes, serializePatron } from "../serializers";
 
 const optionalText = z.string().nullish();
@@ -30,7 +30,7 @@ const newPatronSchema = z.strictObject({
 });
 
 export function requirePatron({ database, pathId }: RouteRequest): PatronRow {
-  return requireFound(database.patrons.findById(Number(pathId)), "Patron");
+  return requireFound(database.patrons.findById(parseId(pathId)), "Patron");
 }
 
 function findCreationError(
@@ -74,15 +74,22 @@ function createPatron(request: RouteRequest): Reply {
     ...fields,
     enrolment_number: extended_attributes[0]?.value ?? null,
   });
-  // Koha 24.05 sends the dates that it has just computed as date-times without an offset.
+  // Koha 24.05 leaves out the optional fields that it was not sent, and gives the dates that it
+  // has just computed as date-times without an offset.
   const timeSuffix = patron.updated_on.slice(10, 19);
   return {
     status: 201,
     body: {
-      ...serializePatron(request, patron),
+      ...fields,
+      patron_id: patron.patron_id,
+      cardnumber: patron.cardnumber,
+      userid: patron.userid,
+      restricted: false,
+      patron_card_lost: false,
+      incorrect_address: false,
+      staff_notes: patron.staff_notes,
       date_enrolled: patron.date_enrolled + timeSuffix,
       expiry_date: fields.expiry_date ?? patron.expiry_date + timeSuffix,
-      login_attempts: undefined,
       updated_on: null,
     },
   };
@@ -141,7 +148,6 @@ export const patronRoutes: Route[] = [
     method: "post",
     path: "/patrons",
     permissions: ["borrowers"],
-    embeds: ["extended_attributes"],
     handle: createPatron,
   },
   { method: "delete", path: "/patrons/:id", permissions: ["borrowers"], handle: removePatron },
