@@ -97,6 +97,8 @@ export const catalogueCallables = {
       results: z.array(searchResultSchema),
       /** What was searched for instead, when the query had a misspelt word. */
       correctedQuery: z.string().nullable(),
+      /** A similar query that has results, when this one matches nothing. */
+      suggestedQuery: z.string().nullable(),
       /** The choices for `filters.itemType`. */
       itemTypes: z.array(itemTypeSchema),
     }),
@@ -108,8 +110,6 @@ export const catalogueCallables = {
       authors: z.array(z.string()),
       publisher: z.string().nullable(),
       isbn: z.string().nullable(),
-      /** The `code` of an item type. */
-      itemType: z.string().nullable(),
       callNumber: z.string().nullable(),
       subjects: z.array(z.string()),
       /** Available copies first. */

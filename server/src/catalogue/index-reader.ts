@@ -1,8 +1,10 @@
 import type { ParsedRequest, TitleSummary } from "@lamplight/contracts";
 import type { CopyRecord } from "../connectors/library-system/catalogue";
 import { selectRows, type Database } from "./database";
-import { parseQuery, type TermLookup } from "./query-parser";
+import { buildWordMatch } from "./match-expression";
+import { parseQuery, suggestQuery, type TermLookup } from "./query-parser";
 import { buildOrder, buildSelection } from "./search-sql";
+import { buildExactKey } from "./terms";
 
 export type SearchRequest = ParsedRequest<"searchCatalogue">;
 
@@ -10,6 +12,7 @@ export interface TitlePage {
   total: number;
   titles: TitleSummary[];
   correctedQuery: string | null;
+  suggestedQuery: string | null;
 }
 
 export type IndexReader = ReturnType<typeof createIndexReader>;
@@ -20,6 +23,12 @@ export function createIndexReader(database: Database) {
   const lookup: TermLookup = {
     hasMatch: (expression) =>
       database.selectValue("SELECT 1 FROM title_terms(?) LIMIT 1", [expression]) !== undefined,
+    hasExactTitle: (terms) =>
+      database.selectValue(
+        `SELECT 1 FROM title_terms(?) CROSS JOIN titles ON biblio_id = title_terms.rowid
+         WHERE instr(title_keys, ?) LIMIT 1`,
+        [buildWordMatch(terms, ["title"]), buildExactKey(terms)]
+      ) !== undefined,
     // Numbers, which include every ISBN, sort before "a".
     listVocabulary: () =>
       (vocabulary ??= database
@@ -30,7 +39,10 @@ export function createIndexReader(database: Database) {
   return {
     findTitles({ query, filters, sort, page, pageSize }: SearchRequest): TitlePage {
       const parsedQuery = query ? parseQuery(query, lookup) : null;
-      if (query && !parsedQuery) return { total: 0, titles: [], correctedQuery: null };
+      if (query && !parsedQuery) {
+        const suggestedQuery = suggestQuery(query, lookup);
+        return { total: 0, titles: [], correctedQuery: null, suggestedQuery };
+      }
 
       const selection = buildSelection(parsedQuery, filters);
       const order = buildOrder(parsedQuery, sort);
@@ -55,6 +67,7 @@ export function createIndexReader(database: Database) {
         total: count?.total ?? 0,
         titles,
         correctedQuery: parsedQuery?.correctedQuery ?? null,
+        suggestedQuery: null,
       };
     },
 

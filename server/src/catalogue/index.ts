@@ -42,7 +42,7 @@ export function createCatalogueSearch(platform: Platform, library: LibrarySystem
   return {
     async search(request) {
       const { reader, snapshot, heldItemIds, hasStaleCopies } = await getLiveIndex();
-      const { total, titles, correctedQuery } = reader.findTitles(request);
+      const { titles, ...matchSummary } = reader.findTitles(request);
       const biblioIds = titles.map((title) => title.biblioId);
       const copies = hasStaleCopies
         ? await readLiveCopies(biblioIds)
@@ -52,10 +52,9 @@ export function createCatalogueSearch(platform: Platform, library: LibrarySystem
         // Live copies can contradict the stale ones that the index filtered by.
         .filter((result) => !request.filters.availableOnly || result.available > 0);
       return {
-        total,
+        ...matchSummary,
         isTotalApproximate: hasStaleCopies,
         results,
-        correctedQuery,
         itemTypes: snapshot.itemTypes,
       };
     },

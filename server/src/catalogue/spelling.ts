@@ -4,6 +4,7 @@ const MIN_CORRECTABLE_LENGTH = 3;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 // Completing an abbreviation ("intro") ranks between one edit and two.
 const COMPLETION_COST = 1.5;
+const MAX_CANDIDATE_COUNT = 50;
 const LETTERS_ONLY = /^[\p{L}\p{M}]+$/u;
 
 /** A number or a name such as C++ is never a misspelling of another. */
@@ -29,14 +30,24 @@ function getCorrectionCost(term: string, candidate: string): number | null {
   return candidate.startsWith(term) ? COMPLETION_COST : null;
 }
 
-/** Lists what `term` may stand for, closest first. Ties keep the order of `vocabulary`. */
-export function listCorrections(term: string, vocabulary: string[]): string[] {
-  const corrections = [];
-  for (const candidate of vocabulary) {
-    const cost = getCorrectionCost(term, candidate);
-    if (cost !== null) corrections.push({ candidate, cost });
+/**
+ * Lists the words of `vocabulary` that pass `isSuitable` and are equally close to `term`, with no
+ * suitable word closer. They keep the order of `vocabulary`.
+ */
+export function listClosestWords(
+  term: string,
+  vocabulary: string[],
+  isSuitable: (word: string) => boolean
+): string[] {
+  const candidates = [];
+  for (const word of vocabulary) {
+    const cost = word === term ? null : getCorrectionCost(term, word);
+    if (cost !== null) candidates.push({ word, cost });
   }
-  return corrections
-    .sort((first, second) => first.cost - second.cost)
-    .map(({ candidate }) => candidate);
+  const suitableCandidates = candidates
+    .toSorted((first, second) => first.cost - second.cost)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .filter(({ word }) => isSuitable(word));
+  const lowestCost = suitableCandidates[0]?.cost;
+  return suitableCandidates.filter(({ cost }) => cost === lowestCost).map(({ word }) => word);
 }
