@@ -5,21 +5,23 @@ import { toAppError, type AppError } from "@/src/utils/app-error";
 import type { ReadKey, ReadOptions } from "./useRead";
 import { useRefresh } from "./useRefresh";
 
-export interface Page<Item, Cursor> {
+export interface Page<Item, Cursor, Summary = undefined> {
   items: Item[];
   /** A page number or the last item's sort values, as plain data. Null on the last page. */
   nextCursor: Cursor | null;
+  /** Totals of the whole list. Only the first page's value is used. */
+  summary?: Summary;
 }
 
 /** Reads a list one page at a time. `fetchPage` gets no cursor for the first page. */
-export function usePagedList<Item, Cursor>(
+export function usePagedList<Item, Cursor, Summary = undefined>(
   key: ReadKey,
-  fetchPage: (cursor: Cursor | undefined) => Promise<Page<Item, Cursor>>,
+  fetchPage: (cursor: Cursor | undefined) => Promise<Page<Item, Cursor, Summary>>,
   { keepPreviousData = false, revalidateOnFocus = true }: ReadOptions = {}
 ) {
   const isFocused = useIsFocused();
 
-  function getPageKey(_pageIndex: number, previousPage: Page<Item, Cursor> | null) {
+  function getPageKey(_pageIndex: number, previousPage: Page<Item, Cursor, Summary> | null) {
     if (key === null || previousPage?.nextCursor === null) return null;
     return { key, cursor: previousPage?.nextCursor };
   }
@@ -32,7 +34,7 @@ export function usePagedList<Item, Cursor>(
     size,
     setSize,
     mutate,
-  } = useSWRInfinite<Page<Item, Cursor>, AppError>(
+  } = useSWRInfinite<Page<Item, Cursor, Summary>, AppError>(
     getPageKey,
     ({ cursor }: { cursor?: Cursor }) =>
       fetchPage(cursor).catch((cause) => Promise.reject(toAppError(cause))),
@@ -55,6 +57,7 @@ export function usePagedList<Item, Cursor>(
 
   return {
     items,
+    summary: pages?.[0]?.summary,
     error,
     isLoading,
     hasMore,

@@ -16,7 +16,7 @@ export function StatTile({ label, value, tone = "info" }: StatTileProps) {
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      className={`min-w-[30%] grow rounded-2xl p-3 ${backgroundClass}`}
+      className={`min-w-[25%] grow rounded-2xl p-3 ${backgroundClass}`}
     >
       <Text variant="display" color={color} tabular maxFontSizeMultiplier={1.5}>
         {value}
