@@ -1,3 +1,6 @@
+import { Tab } from "../common/tab-navigator";
+import { ForgotPinScreen } from "./forgot-pin-screen";
+
 export type ForgotPinRouteParams = { ForgotPin: undefined };
 
-export const forgotPinRoutes = null;
+export const forgotPinRoutes = <Tab.Screen name="ForgotPin" getComponent={() => ForgotPinScreen} />;

@@ -1,3 +1,6 @@
+import { Tab } from "../common/tab-navigator";
+import { RegisterScreen } from "./register-screen";
+
 export type RegisterRouteParams = { Register: undefined };
 
-export const registerRoutes = null;
+export const registerRoutes = <Tab.Screen name="Register" getComponent={() => RegisterScreen} />;

@@ -19,13 +19,13 @@ export const APPLICATION_REFUSAL_CODES = [
 
 export const APPLICATION_PAGE_SIZE = 20;
 export const STUDY_YEARS = [1, 2, 3, 4, 5, 6] as const;
-export const COURSE_MAX_LENGTH = 80;
 export const REJECT_REASON_MAX_LENGTH = 300;
 
+const COURSE_MAX_LENGTH = 80;
 const ENROLMENT_MESSAGE = "An enrolment number has 6 to 15 letters and digits, and nothing else.";
 const SECRET_REQUEST_ID_MIN_LENGTH = 32;
 
-export const enrolmentNumberSchema = z
+const enrolmentNumberSchema = z
   .string(ENROLMENT_MESSAGE)
   .overwrite((text) => text.replace(/\s/g, ""))
   .regex(/^[A-Za-z0-9]{6,15}$/, ENROLMENT_MESSAGE)
@@ -43,12 +43,12 @@ export const applicationFormSchema = z.object({
   pin: newPinSchema,
 });
 
-export const applicationSchema = z.object({
+const applicationSchema = z.object({
   id: z.string(),
   name: z.string(),
   enrolmentNo: z.string(),
   course: z.string(),
-  year: z.int(),
+  year: z.literal(STUDY_YEARS),
   mobile: z.string(),
   email: z.string(),
   status: z.enum(["pending", "approved", "rejected"]),
@@ -78,7 +78,10 @@ export const applicationCallables = {
   submitApplication: {
     request: applicationFormSchema.extend({
       /** A repeat returns a token for the same application, so it must be unguessable. */
-      requestId: requestIdSchema.min(SECRET_REQUEST_ID_MIN_LENGTH, "requestId must be a UUID."),
+      requestId: requestIdSchema.min(
+        SECRET_REQUEST_ID_MIN_LENGTH,
+        `requestId must have at least ${SECRET_REQUEST_ID_MIN_LENGTH} random characters.`
+      ),
     }),
     response: z.object({ token: z.string(), application: applicationSchema }),
   },

@@ -1,0 +1,35 @@
+import type { Application, CallableRequest } from "@lamplight/contracts";
+import { toAppError } from "@/src/utils/app-error";
+import { clearAuthUser, getAuthUser, signInWithToken } from "./auth";
+import { callFunction } from "./call-function";
+
+/** Resolves to null if the applicant's application no longer exists. */
+async function ignoreMissingApplication<Result>(request: Promise<Result>): Promise<Result | null> {
+  try {
+    return await request;
+  } catch (error) {
+    const { code } = toAppError(error);
+    if (code === "SESSION_ENDED" || code === "APPLICATION_NOT_FOUND") return null;
+    throw error;
+  }
+}
+
+/** Returns the application that was submitted from this phone, or null. */
+export async function loadOwnApplication(): Promise<Application | null> {
+  const authUser = await getAuthUser();
+  if (authUser?.role !== "applicant") return null;
+  return ignoreMissingApplication(callFunction("getMyApplication", {}));
+}
+
+export async function submitApplication(
+  submission: CallableRequest<"submitApplication">
+): Promise<Application> {
+  const { token, application } = await callFunction("submitApplication", submission);
+  await signInWithToken(token);
+  return application;
+}
+
+export async function withdrawApplication(): Promise<void> {
+  await ignoreMissingApplication(callFunction("withdrawApplication", {}));
+  await clearAuthUser();
+}
