@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form";
 import { callFunction } from "@/src/services/call-function";
 import { updateSuggestion, type Suggestion } from "@/src/services/suggestions";
 import { createRequestId } from "@/src/utils/request-id";
-import { useAction } from "./useAction";
+import { useFormAction } from "./useFormAction";
 import { useIdentifierLookup } from "./useIdentifierLookup";
 
 const EMPTY_TEXT: SuggestionText = { identifier: "", title: "", author: "", reason: "" };
@@ -27,7 +27,7 @@ export function useSuggestionForm({ suggestion, onSaved }: SuggestionFormOptions
   const lookup = useIdentifierLookup(form);
   const [requestId, setRequestId] = useState(createRequestId);
 
-  const save = useAction(async (text: SuggestionText) => {
+  const save = useFormAction(form, async (text) => {
     if (suggestion) await updateSuggestion(suggestion.id, text);
     else await callFunction("createSuggestion", { ...text, requestId });
 
@@ -41,7 +41,7 @@ export function useSuggestionForm({ suggestion, onSaved }: SuggestionFormOptions
     setFocus: form.setFocus,
     isDirty: form.formState.isDirty,
     lookup,
-    submit: form.handleSubmit((text) => save.run(text)),
+    submit: save.submit,
     isSaving: save.isPending,
     error: save.error,
     clearError: save.reset,

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { cardNumberSchema } from "../fields/barcode";
 import { requestIdSchema } from "../fields/ids";
 import { mobileSchema } from "../fields/mobile";
-import { moneySchema } from "../fields/money";
+import { formatMoney, moneySchema } from "../fields/money";
 import { emailSchema, personNameSchema } from "../fields/person";
 import { newPinSchema } from "../fields/pin";
 import { createRequiredTextSchema, createTextSchema } from "../fields/text";
@@ -27,6 +27,12 @@ export const paymentFormSchema = z.object({
   amount: typedAmountSchema.pipe(paymentAmountSchema),
   note: paymentNoteSchema,
 });
+
+/** The message for a payment that exceeds `balance`. */
+export function describeOverpayment(balance: number, currency: string): string {
+  if (balance <= 0) return "This member owes nothing.";
+  return `That is more than the ${formatMoney(balance, currency)} that this member owes.`;
+}
 
 export const facultyFormSchema = z.object({
   name: personNameSchema,

@@ -1,4 +1,4 @@
-import { formatMoney, type ParsedRequest } from "@lamplight/contracts";
+import { describeOverpayment, type ParsedRequest } from "@lamplight/contracts";
 import { requireMemberByCard } from "../domain/member";
 import { runOperation } from "../domain/operation";
 import type { SessionContext } from "../middleware/context";
@@ -7,10 +7,7 @@ import { Refusal } from "../refusal";
 /** The library system would accept an overpayment and leave the member in credit. */
 function assertAmountIsOwed(amount: number, balance: number, currency: string): void {
   if (amount <= balance) return;
-  const message =
-    balance > 0
-      ? `That is more than the ${formatMoney(balance, currency)} that this member owes.`
-      : "This member owes nothing.";
+  const message = describeOverpayment(balance, currency);
   throw new Refusal("PAYMENT_EXCEEDS_BALANCE", message, { field: "amount" });
 }
 

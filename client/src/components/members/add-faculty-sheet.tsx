@@ -1,0 +1,68 @@
+import { useAddFacultyForm } from "@/src/hooks/useAddFacultyForm";
+import { Button } from "../ui/button";
+import { FormField } from "../ui/form-field";
+import { FormSheet } from "../ui/form-sheet";
+
+interface AddFacultySheetProps {
+  onAdded(cardNumber: string): void;
+  onClose(): void;
+}
+
+export function AddFacultySheet({ onAdded, onClose }: AddFacultySheetProps) {
+  const { control, setFocus, isDirty, submit, isPending, error } = useAddFacultyForm(onAdded);
+
+  return (
+    <FormSheet
+      title="Add a faculty member"
+      isDirty={isDirty}
+      busy={isPending}
+      error={error}
+      onClose={onClose}
+      footer={
+        <Button
+          label={error?.isRetryable ? "Retry" : "Add member"}
+          busy={isPending}
+          onPress={submit}
+        />
+      }
+    >
+      <FormField
+        control={control}
+        name="name"
+        label="Full name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus("card")}
+      />
+      <FormField
+        control={control}
+        name="card"
+        label="Card number"
+        hint="From a new card, or their employee number."
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus("mobile")}
+      />
+      <FormField
+        control={control}
+        name="mobile"
+        label="Mobile number"
+        hint="They set a PIN here next, or later with Forgot PIN."
+        inputMode="tel"
+      />
+      <FormField
+        control={control}
+        name="email"
+        label="E-mail (optional)"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+    </FormSheet>
+  );
+}

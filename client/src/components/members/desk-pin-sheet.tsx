@@ -1,0 +1,54 @@
+import type { Member } from "@lamplight/contracts";
+import { useDeskPinForm } from "@/src/hooks/useDeskPinForm";
+import { showToast } from "@/src/stores/toast-store";
+import { Button } from "../ui/button";
+import { FormPinField } from "../ui/form-pin-field";
+import { FormSheet } from "../ui/form-sheet";
+import { Text } from "../ui/text";
+
+export function DeskPinSheet({ member, onClose }: { member: Member; onClose(): void }) {
+  const { control, setFocus, submit, isPending, error } = useDeskPinForm(member.cardNumber, () => {
+    showToast("New PIN saved");
+    onClose();
+  });
+
+  return (
+    <FormSheet
+      title="Set a new PIN"
+      isDirty={false}
+      busy={isPending}
+      error={error}
+      onClose={onClose}
+      footer={
+        <Button
+          label={error?.isRetryable ? "Retry" : "Save PIN"}
+          busy={isPending}
+          onPress={submit}
+        />
+      }
+    >
+      <Text color="inkSoft">
+        Check that this is {member.name}, then let them type. A new PIN signs them out on every
+        phone.
+      </Text>
+      <FormPinField
+        control={control}
+        name="newPin"
+        label="New PIN"
+        placeholder="4 to 6 digits"
+        autoComplete="off"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus("confirmPin")}
+      />
+      <FormPinField
+        control={control}
+        name="confirmPin"
+        label="Confirm new PIN"
+        autoComplete="off"
+        enterKeyHint="done"
+        onSubmitEditing={() => submit()}
+      />
+    </FormSheet>
+  );
+}
