@@ -1,26 +1,18 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { newPinSchema } from "@lamplight/contracts";
 import { useForm } from "react-hook-form";
-import { z } from "zod";
 import { callFunction } from "@/src/services/call-function";
+import { pinConfirmationSchema } from "@/src/utils/pin-confirmation";
 import { useFormAction } from "./useFormAction";
 import { useRequestId } from "./useRequestId";
 
-const pinFormSchema = z
-  .object({ newPin: newPinSchema, confirmPin: z.string().trim() })
-  .refine(({ newPin, confirmPin }) => newPin === confirmPin, {
-    path: ["confirmPin"],
-    error: "The two PINs do not match.",
-  });
-
 export function useDeskPinForm(card: string, onSaved: () => void) {
   const form = useForm({
-    resolver: zodResolver(pinFormSchema),
-    defaultValues: { newPin: "", confirmPin: "" },
+    resolver: zodResolver(pinConfirmationSchema),
+    defaultValues: { pin: "", repeatedPin: "" },
   });
   const getRequestId = useRequestId();
-  const action = useFormAction(form, async ({ newPin }) => {
-    await callFunction("resetMemberPin", { card, newPin, requestId: getRequestId({ newPin }) });
+  const action = useFormAction(form, async ({ pin }) => {
+    await callFunction("resetMemberPin", { card, newPin: pin, requestId: getRequestId({ pin }) });
     onSaved();
   });
 

@@ -1,7 +1,7 @@
 import { useAddFacultyForm } from "@/src/hooks/useAddFacultyForm";
-import { Button } from "../ui/button";
 import { FormField } from "../ui/form-field";
 import { FormSheet } from "../ui/form-sheet";
+import { SubmitButton } from "../ui/submit-button";
 
 interface AddFacultySheetProps {
   onAdded(cardNumber: string): void;
@@ -16,15 +16,8 @@ export function AddFacultySheet({ onAdded, onClose }: AddFacultySheetProps) {
       title="Add a faculty member"
       isDirty={isDirty}
       busy={isPending}
-      error={error}
       onClose={onClose}
-      footer={
-        <Button
-          label={error?.isRetryable ? "Retry" : "Add member"}
-          busy={isPending}
-          onPress={submit}
-        />
-      }
+      footer={<SubmitButton label="Add member" busy={isPending} error={error} onPress={submit} />}
     >
       <FormField
         control={control}

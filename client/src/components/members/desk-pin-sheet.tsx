@@ -1,9 +1,9 @@
 import type { Member } from "@lamplight/contracts";
 import { useDeskPinForm } from "@/src/hooks/useDeskPinForm";
 import { showToast } from "@/src/stores/toast-store";
-import { Button } from "../ui/button";
 import { FormPinField } from "../ui/form-pin-field";
 import { FormSheet } from "../ui/form-sheet";
+import { SubmitButton } from "../ui/submit-button";
 import { Text } from "../ui/text";
 
 export function DeskPinSheet({ member, onClose }: { member: Member; onClose(): void }) {
@@ -17,15 +17,8 @@ export function DeskPinSheet({ member, onClose }: { member: Member; onClose(): v
       title="Set a new PIN"
       isDirty={false}
       busy={isPending}
-      error={error}
       onClose={onClose}
-      footer={
-        <Button
-          label={error?.isRetryable ? "Retry" : "Save PIN"}
-          busy={isPending}
-          onPress={submit}
-        />
-      }
+      footer={<SubmitButton label="Save PIN" busy={isPending} error={error} onPress={submit} />}
     >
       <Text color="inkSoft">
         Check that this is {member.name}, then let them type. A new PIN signs them out on every
@@ -33,18 +26,18 @@ export function DeskPinSheet({ member, onClose }: { member: Member; onClose(): v
       </Text>
       <FormPinField
         control={control}
-        name="newPin"
+        name="pin"
         label="New PIN"
         placeholder="4 to 6 digits"
         autoComplete="off"
         enterKeyHint="next"
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus("confirmPin")}
+        onSubmitEditing={() => setFocus("repeatedPin")}
       />
       <FormPinField
         control={control}
-        name="confirmPin"
-        label="Confirm new PIN"
+        name="repeatedPin"
+        label="Repeat the PIN"
         autoComplete="off"
         enterKeyHint="done"
         onSubmitEditing={() => submit()}

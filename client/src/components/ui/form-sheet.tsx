@@ -10,7 +10,7 @@ interface FormSheetProps {
   /** While true, the sheet cannot be closed, so that the result is not missed. */
   busy: boolean;
   /** Shown above `footer`, so that it is visible at any scroll position. */
-  error: { message: string } | undefined;
+  error?: { message: string };
   onClose(): void;
   footer: ReactNode;
   children: ReactNode;
