@@ -25,6 +25,7 @@ interface BackendOptions {
   environment?: Environment;
   /** Instances share no memory. Calls go to each in turn. */
   instanceCount?: number;
+  requireStandIn?: boolean;
 }
 
 interface Credentials {
@@ -56,12 +57,16 @@ function createRecordingLogger(logs: string[]): Logger {
 }
 
 /** The whole server on the emulators, with its own database, library system and clock. */
-export async function startTestBackend({ environment, instanceCount = 1 }: BackendOptions = {}) {
+export async function startTestBackend({
+  environment,
+  instanceCount = 1,
+  requireStandIn,
+}: BackendOptions = {}) {
   const clock = createTestClock();
   const logs: string[] = [];
   const logger = createRecordingLogger(logs);
   const project = await createFirestoreProject();
-  const library = await startTestLibrary({ clock });
+  const library = await startTestLibrary({ clock, requireStandIn });
   const sms = await startSmsOutbox();
   const scholarly = await startScholarlyStandIn();
   const { projectId, firestore } = project;
