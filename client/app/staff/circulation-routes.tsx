@@ -1,3 +1,8 @@
+import { Tab } from "../common/tab-navigator";
+import { CirculationScreen } from "./circulation-screen";
+
 export type CirculationRouteParams = { Circulation: undefined };
 
-export const circulationRoutes = null;
+export const circulationRoutes = (
+  <Tab.Screen name="Circulation" getComponent={() => CirculationScreen} />
+);

@@ -1,9 +1,11 @@
 import { PermissionStatus, useCameraPermissions } from "expo-camera";
 import { useEffect } from "react";
-import { AppState, Linking } from "react-native";
+import { AppState } from "react-native";
 import { logFailure } from "@/src/utils/app-error";
+import { useDevice } from "./useDevice";
 
 export function useCameraPermission() {
+  const device = useDevice();
   const [permission, requestPermission, readPermission] = useCameraPermissions();
 
   // The user can change the permission in the system settings and then return to the app.
@@ -20,6 +22,6 @@ export function useCameraPermission() {
     isDenied: permission?.status === PermissionStatus.DENIED,
     isUndetermined: permission?.status === PermissionStatus.UNDETERMINED,
     requestPermission: () => requestPermission().catch(logFailure("requestCameraPermissions")),
-    openSettings: () => Linking.openSettings().catch(logFailure("Linking.openSettings")),
+    openSettings: () => device.openSettings().catch(logFailure("openSettings")),
   };
 }

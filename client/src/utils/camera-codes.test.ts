@@ -8,6 +8,8 @@ describe("parseCameraCode", () => {
     ["code39", "A0042B", "A0042B"],
     ["codabar", "A0042B", "0042"],
     ["codabar", "0042", "0042"],
+    ["qr", "विद्या/42", "विद्या/42"],
+    ["qr", "https://publisher.example/book", null],
     ["ean13", "123456789012", "0123456789012"],
   ])("reads %s %j as %j", (type, data, expectedCode) => {
     expect(parseCameraCode({ type, data }, "library")).toBe(expectedCode);

@@ -5,13 +5,14 @@ export const REPEAT_INTERVAL_MS = 3_000;
 
 const EAN13_LENGTH = 13;
 const ISBN_PREFIX = /^97[89]/;
+const WEB_ADDRESS = /^(https?:|www\.)/i;
 const CODABAR_FRAME = /^[A-D](.+)[A-D]$/;
 
 /** "library" is a card number or a copy's barcode. */
 export type CodeKind = "library" | "isbn";
 
 export const BARCODE_TYPES: Record<CodeKind, BarcodeType[]> = {
-  library: ["code128", "code39", "code93", "codabar", "itf14", "ean13"],
+  library: ["code128", "code39", "code93", "codabar", "itf14", "ean13", "qr"],
   isbn: ["ean13"],
 };
 
@@ -20,6 +21,9 @@ export function parseCameraCode(
   { type, data }: { type: string; data: string },
   kind: CodeKind
 ): string | null {
+  // A QR code is either a card number that fits no linear barcode, or a publisher's link.
+  if (WEB_ADDRESS.test(data)) return null;
+
   // iOS drops the leading zero of an EAN-13.
   const code = type === "ean13" ? data.padStart(EAN13_LENGTH, "0") : data.trim();
   const codeKind = type === "ean13" && ISBN_PREFIX.test(code) ? "isbn" : "library";

@@ -1,0 +1,68 @@
+import { View } from "react-native";
+import { DeskControls } from "@/src/components/circulation/desk-controls";
+import { DeskMemberCard } from "@/src/components/circulation/desk-member-card";
+import { EntryList } from "@/src/components/circulation/entry-list";
+import { Screen } from "@/src/components/layout/screen";
+import { PhotoCaptureSheet } from "@/src/components/photo/photo-capture-sheet";
+import { CameraToggle } from "@/src/components/scanner/camera-toggle";
+import { ScanCamera } from "@/src/components/scanner/scan-camera";
+import { Button } from "@/src/components/ui/button";
+import { Notice } from "@/src/components/ui/notice";
+import { useCardPhoto } from "@/src/hooks/useCardPhoto";
+import { useDesk } from "@/src/hooks/useDesk";
+import { useIsOnline } from "@/src/hooks/useIsOnline";
+import { useScanCameraPreference } from "@/src/hooks/useScanCameraPreference";
+
+export function CirculationScreen() {
+  const { state, actions } = useDesk();
+  const cardPhoto = useCardPhoto(actions.refreshMember);
+  const [isCameraShown] = useScanCameraPreference();
+  const isDisabled = !useIsOnline() || cardPhoto.isCapturing;
+  const { member } = state;
+
+  return (
+    <Screen
+      title="Circulation"
+      scrollable={false}
+      offlineMessage="Books cannot be issued or returned"
+      headerActions={<CameraToggle />}
+      footer={<DeskControls state={state} actions={actions} disabled={isDisabled} />}
+    >
+      {/* Clipped rather than pinned, so that the soft keyboard never pushes the input off screen. */}
+      <View className="flex-1 overflow-hidden">
+        <View className="gap-2 px-4">
+          {isCameraShown && <ScanCamera disabled={isDisabled} onScan={actions.addScan} />}
+          {member && (
+            <DeskMemberCard
+              member={member}
+              disabled={isDisabled || cardPhoto.isSaving}
+              onChangePhoto={() => cardPhoto.startCapture(member.cardNumber)}
+            />
+          )}
+          {cardPhoto.errorMessage ? (
+            <Notice
+              tone="danger"
+              message={cardPhoto.errorMessage}
+              onDismiss={cardPhoto.dismissError}
+            >
+              <Button
+                variant="text"
+                label="Retry"
+                disabled={isDisabled}
+                onPress={cardPhoto.retrySave}
+              />
+            </Notice>
+          ) : null}
+        </View>
+        <EntryList state={state} actions={actions} />
+      </View>
+      {cardPhoto.isCapturing && (
+        <PhotoCaptureSheet
+          initialFacing="back"
+          onCapture={cardPhoto.savePhoto}
+          onClose={cardPhoto.cancelCapture}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { View } from "react-native";
+import { countEntries, type DeskState } from "@/src/stores/desk-state";
+import type { DeskActions } from "@/src/stores/desk-store";
+import { summarizeResults } from "@/src/utils/desk-text";
+import { formatCount } from "@/src/utils/text";
+import { ScanInput } from "../scanner/scan-input";
+import { Button } from "../ui/button";
+import { Notice } from "../ui/notice";
+import { SegmentedToggle } from "../ui/segmented-toggle";
+import { DeskQuestion } from "./desk-question";
+
+const MODE_OPTIONS = [
+  { value: "issue", label: "Issue" },
+  { value: "return", label: "Return" },
+] as const;
+
+interface DeskControlsProps {
+  state: DeskState;
+  actions: DeskActions;
+  disabled: boolean;
+}
+
+/** The question to answer, or else Confirm, or else the totals of the results. */
+function NextStep({ state, actions, disabled }: DeskControlsProps) {
+  const { mode, entries, prompt } = state;
+  if (prompt) return <DeskQuestion prompt={prompt} state={state} actions={actions} />;
+
+  const readyCount = countEntries(entries, "ready");
+  if (readyCount > 0) {
+    return (
+      <Button
+        label={`Confirm ${mode} of ${formatCount(readyCount, "book")}`}
+        busy={entries.some((entry) => entry.pendingWrite)}
+        disabled={disabled || countEntries(entries, "unchecked") > 0}
+        onPress={actions.confirmEntries}
+      />
+    );
+  }
+
+  const summary = summarizeResults(entries);
+  return summary && <Notice tone={summary.tone} message={summary.message} />;
+}
+
+export function DeskControls({ state, actions, disabled }: DeskControlsProps) {
+  const { mode, member, entries, prompt, notice } = state;
+  const isSwitchDisabled =
+    disabled || prompt !== null || entries.some((entry) => entry.pendingWrite);
+
+  return (
+    <>
+      {notice && !prompt ? <Notice tone="warning" message={notice} /> : null}
+      <NextStep state={state} actions={actions} disabled={disabled} />
+      <ScanInput
+        label={mode === "issue" && !member ? "Card number" : "Book barcode"}
+        disabled={disabled}
+        onScan={actions.addScan}
+      />
+      <View className="flex-row flex-wrap items-center gap-2">
+        <View className="min-w-36 flex-[2]">
+          <SegmentedToggle
+            label="Issue or return"
+            options={MODE_OPTIONS}
+            value={mode}
+            disabled={isSwitchDisabled}
+            onChange={actions.startList}
+          />
+        </View>
+        <Button
+          compact
+          variant="secondary"
+          label={mode === "issue" ? "Next member" : "Clear list"}
+          disabled={isSwitchDisabled || (!member && entries.length === 0)}
+          className="min-w-32"
+          onPress={() => actions.startList(mode)}
+        />
+      </View>
+    </>
+  );
+}
