@@ -72,6 +72,17 @@ const biblioItemSchema = z.object({
   dueDate: libraryDateSchema.nullable(),
 });
 
+const biblioSchema = searchResultSchema.extend({
+  /** Every named person or body, `author` first. */
+  authors: z.array(z.string()),
+  publisher: z.string().nullable(),
+  isbn: z.string().nullable(),
+  callNumber: z.string().nullable(),
+  subjects: z.array(z.string()),
+  /** Available copies first. */
+  items: z.array(biblioItemSchema),
+});
+
 export type SearchFilters = z.output<typeof searchFiltersSchema>;
 export type SearchPageSize = z.output<typeof searchPageSizeSchema>;
 export type SearchSort = z.output<typeof searchSortSchema>;
@@ -79,6 +90,7 @@ export type SearchResult = z.output<typeof searchResultSchema>;
 export type TitleSummary = z.output<typeof titleSummarySchema>;
 export type TitleAvailability = z.output<typeof availabilitySchema>;
 export type ItemType = z.output<typeof itemTypeSchema>;
+export type Biblio = z.output<typeof biblioSchema>;
 export type BiblioItem = z.output<typeof biblioItemSchema>;
 
 export const catalogueCallables = {
@@ -105,15 +117,6 @@ export const catalogueCallables = {
   },
   getBiblio: {
     request: z.object({ biblioId: z.int32(BIBLIO_ID_MESSAGE).positive(BIBLIO_ID_MESSAGE) }),
-    response: searchResultSchema.extend({
-      /** Every named person or body, `author` first. */
-      authors: z.array(z.string()),
-      publisher: z.string().nullable(),
-      isbn: z.string().nullable(),
-      callNumber: z.string().nullable(),
-      subjects: z.array(z.string()),
-      /** Available copies first. */
-      items: z.array(biblioItemSchema),
-    }),
+    response: biblioSchema,
   },
 };
