@@ -32,7 +32,7 @@ function ResultSummary({ response }: { response: SearchResponse }) {
       {response.correctedQuery ? (
         <Notice message={`Showing results for “${response.correctedQuery}”`} />
       ) : null}
-      <Text variant="label" color="inkSoft" tabular aria-live="polite">
+      <Text variant="label" color="inkSoft" tabular>
         {summary}
       </Text>
     </View>
