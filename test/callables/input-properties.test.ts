@@ -5,7 +5,8 @@ import { Refusal } from "@lamplight/server/refusal";
 import { routes } from "@lamplight/server/routes/index";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { createApplicant, buildSubmission } from "../support/joining";
+import { createUniqueCode, createUniqueMobile } from "../support/fixtures";
+import { buildSubmission, createApplicant } from "../support/joining";
 import { setUpBackend } from "../support/setup-backend";
 
 const UNCLEAR_REFUSAL_CODES = ["INTERNAL", "LIBRARY_UNAVAILABLE", "NOT_CONFIRMED"];
@@ -25,13 +26,16 @@ const valueArbitrary = fc.oneof(
 const backend = await setUpBackend();
 const member = await backend.fixtures.createMember({ role: "student" });
 const item = await backend.fixtures.createItem();
+const submission = buildSubmission();
 const application = await createApplicant(backend);
 await backend.runJob("syncCatalogue");
 
 /** A valid value for each request field, so that one altered field gets past the others' checks. */
 function createValidFields() {
   return {
-    ...buildSubmission(),
+    ...submission,
+    enrolmentNo: createUniqueCode("EN"),
+    mobile: createUniqueMobile(),
     requestId: randomUUID(),
     role: "student",
     identifier: "9780201616224",
