@@ -26,6 +26,7 @@ export default defineConfig({
           hookTimeout: 120_000,
         },
       },
+      { test: { name: "bundles", include: ["test/bundles/*.test.ts"], testTimeout: 60_000 } },
     ],
   },
 });
