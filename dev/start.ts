@@ -3,6 +3,7 @@ import { parseArgs } from "node:util";
 import { FUNCTIONS_REGION, type CallableName } from "@lamplight/contracts";
 import { createFirebaseServices } from "@lamplight/server/services";
 import { bundleServer } from "../server/scripts/bundle";
+import { seedAppData } from "./college/app-data";
 import { LOOPBACK_HOST } from "./network/listen";
 import { DEV_PROJECT_ID } from "./project";
 import type { RunningProcess } from "./stack/child-process";
@@ -74,7 +75,10 @@ async function startDevelopment(): Promise<void> {
 
   async function prepareServer() {
     await superviseProcess(emulators);
-    await Promise.all([runJobs(services), warmCallables()]);
+    await warmCallables();
+    // The first harvest of a real Koha takes minutes, so it is left to `repeatJobs`.
+    if (process.env.KOHA_URL) return;
+    await Promise.all([runJobs(services), seedAppData(services)]);
   }
   async function prepareApp() {
     await superviseProcess(startExpo(APP_PORT, values.lan));

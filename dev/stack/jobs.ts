@@ -13,7 +13,7 @@ export async function runJobs(services: Services): Promise<void> {
 /** The Functions emulator ignores schedules, so this process runs the scheduled jobs. */
 export async function repeatJobs(services: Services): Promise<never> {
   for (;;) {
-    await sleep(JOB_INTERVAL_MS);
     await runJobs(services);
+    await sleep(JOB_INTERVAL_MS);
   }
 }
