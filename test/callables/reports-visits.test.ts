@@ -1,3 +1,4 @@
+import { addDaysToDate, REPORT_PAGE_SIZE } from "@lamplight/contracts";
 import { describe, expect, it } from "vitest";
 import type { FixtureRole } from "../support/fixtures";
 import { setUpBackend } from "../support/setup-backend";
@@ -52,6 +53,26 @@ describe("getVisitsByDay", () => {
 
     expect(report.days.map(({ date }) => date)).toEqual(["2026-05-12", "2026-05-10"]);
     expect(report.totals).toEqual({ student: 2, faculty: 1, other: 0, total: 3 });
+  });
+
+  it("pages the days, with the whole range's totals on each page", async () => {
+    const range = {
+      startDate: "2026-07-01",
+      endDate: addDaysToDate("2026-07-01", REPORT_PAGE_SIZE),
+    };
+    for (let dayIndex = 0; dayIndex < REPORT_PAGE_SIZE; dayIndex++) {
+      await recordVisitsAt(`${addDaysToDate(range.startDate, dayIndex)}T10:00:00+05:30`, [
+        "student",
+      ]);
+    }
+    const staff = await recordVisitsAt(`${range.endDate}T10:00:00+05:30`, ["student"]);
+
+    expect(await staff.call("getVisitsByDay", { ...range, page: 2 })).toMatchObject({
+      totals: { total: REPORT_PAGE_SIZE + 1 },
+      dayCount: REPORT_PAGE_SIZE + 1,
+      days: [{ date: range.startDate }],
+      nextPage: null,
+    });
   });
 
   it("leaves out a day whose only visit was deleted", async () => {

@@ -32,6 +32,7 @@ export const dateRangeSchema = z
 
 /** Pages count from 1. */
 const pageSchema = z.int().min(1).max(MAX_PAGE).default(1);
+const pagedRangeSchema = dateRangeSchema.safeExtend({ page: pageSchema });
 
 const hourlyCirculationSchema = z.object({ hour: z.int(), issues: z.int(), returns: z.int() });
 
@@ -92,7 +93,7 @@ export const reportCallables = {
     }),
   },
   getBookCirculation: {
-    request: dateRangeSchema.safeExtend({ page: pageSchema }),
+    request: pagedRangeSchema,
     response: z.object({
       issues: z.int(),
       unitemizedIssues: z.int(),
@@ -105,11 +106,14 @@ export const reportCallables = {
     }),
   },
   getVisitsByDay: {
-    request: dateRangeSchema,
+    request: pagedRangeSchema,
     response: z.object({
       totals: visitCountsSchema,
-      /** The days that had a visit, newest first. */
+      /** How many days of the range had a visit. */
+      dayCount: z.int(),
+      /** One page of those days, newest first. */
       days: z.array(dailyVisitsSchema),
+      nextPage: z.int().nullable(),
     }),
   },
 };

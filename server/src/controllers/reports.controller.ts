@@ -13,6 +13,14 @@ import { listDailyVisits } from "../models/daily-visits.model";
 import { getCoverage } from "../models/report-coverage.model";
 import type { Services } from "../services";
 
+function selectPage<Row>(allRows: Row[], page: number) {
+  const endIndex = page * REPORT_PAGE_SIZE;
+  return {
+    rows: allRows.slice(endIndex - REPORT_PAGE_SIZE, endIndex),
+    nextPage: endIndex < allRows.length ? page + 1 : null,
+  };
+}
+
 export async function getDailyCirculation(
   { date }: ParsedRequest<"getDailyCirculation">,
   { library, settings }: Services
@@ -72,8 +80,7 @@ export async function getBookCirculation(
   const unitemizedIssues = days.reduce((sum, day) => sum + day.unitemizedIssues, 0);
 
   const ranking = rankTitles(biblioIds);
-  const endIndex = page * REPORT_PAGE_SIZE;
-  const rows = ranking.slice(endIndex - REPORT_PAGE_SIZE, endIndex);
+  const { rows, nextPage } = selectPage(ranking, page);
   const summaries = await services.library.history.listTitles(rows.map((row) => row.biblioId));
   return {
     issues: biblioIds.length + unitemizedIssues,
@@ -84,11 +91,15 @@ export async function getBookCirculation(
       const summary = summaries.find(({ biblioId }) => biblioId === row.biblioId);
       return { ...row, title: summary?.title ?? null, author: summary?.author ?? "" };
     }),
-    nextPage: endIndex < ranking.length ? page + 1 : null,
+    nextPage,
   };
 }
 
-export async function getVisitsByDay(range: ParsedRequest<"getVisitsByDay">, services: Services) {
+export async function getVisitsByDay(
+  { page, ...range }: ParsedRequest<"getVisitsByDay">,
+  services: Services
+) {
   const days = await listDailyVisits(services, range);
-  return { totals: sumVisitCounts(days), days };
+  const { rows, nextPage } = selectPage(days, page);
+  return { totals: sumVisitCounts(days), dayCount: days.length, days: rows, nextPage };
 }
