@@ -3,6 +3,8 @@ export interface LaunchOptions {
   functionsPort: number;
   authPort: number;
   firestorePort: number;
+  /** Replaces the app with one of the launch benchmark's baselines. */
+  baseline?: "emptyScreen" | "bareView";
 }
 
 declare global {

@@ -28,7 +28,7 @@ export function useSignInForm() {
     role,
     selectRole,
     focusPin: () => setFocus("pin"),
-    submit: handleSubmit((credentials) => run(credentials)),
+    submit: handleSubmit((credentials) => void run(credentials)),
     isPending,
     error,
   };

@@ -22,6 +22,14 @@ async function recordBrightness(level: "raised" | "normal"): Promise<void> {
   document.documentElement.dataset.brightness = level;
 }
 
+/** A browser has no native animation driver. react-native-web warns, then animates in JavaScript. */
+function ignoreNativeDriverWarning(): void {
+  const logWarning = console.warn;
+  console.warn = (message, ...details) => {
+    if (!String(message).startsWith("Animated: `useNativeDriver`")) logWarning(message, ...details);
+  };
+}
+
 const browserDevice: Device = {
   DatePicker: BrowserDatePicker,
   openSettings: async () => alert("Allow the camera in the browser's site settings."),
@@ -33,6 +41,7 @@ const browserDevice: Device = {
 /** Stand-ins for the phone-only modules. localStorage replaces the secure store. */
 export function createBrowserDependencies(): AppDependencies {
   installBarcodeDetector();
+  ignoreNativeDriverWarning();
   return {
     backend: createFirebaseBackend(() =>
       createEmulatorClients(location.hostname, browserLocalPersistence)

@@ -32,12 +32,17 @@ function getEmulatorPort(variableName: string): number {
 }
 
 /** Points every page of `context` at `backend`. */
-export async function connectToBackend(context: BrowserContext, backend: TestBackend) {
+export async function connectToBackend(
+  context: BrowserContext,
+  backend: TestBackend,
+  baseline?: LaunchOptions["baseline"]
+) {
   const launchOptions: LaunchOptions = {
     projectId: backend.projectId,
     functionsPort: backend.functionsPort,
     authPort: getEmulatorPort("FIREBASE_AUTH_EMULATOR_HOST"),
     firestorePort: getEmulatorPort("FIRESTORE_EMULATOR_HOST"),
+    baseline,
   };
   await context.addInitScript((options) => {
     globalThis.lamplightLaunchOptions = options;

@@ -3,13 +3,12 @@ import { createNavigationContainerRef, NavigationContainer } from "@react-naviga
 import { act, render } from "@testing-library/react-native";
 import type { ComponentType, ReactNode } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { SWRConfig } from "swr";
 import { Tab, TabNavigator } from "@/app/common/tab-navigator";
 import type { RouteParams, ScreenProps } from "@/app/routes";
+import { SessionScope } from "@/app/session-scope";
 import { ToastHost } from "@/src/components/layout/toast-host";
 import type { AuthUser } from "@/src/services/dependencies";
 import { startSession } from "@/src/services/session";
-import { SWR_CONFIG } from "@/src/services/swr-config";
 import { useConnectionStore } from "@/src/stores/connection-store";
 import { buildSession } from "./test-data";
 import { registerTestDependencies, type CallableHandlers } from "./test-dependencies";
@@ -63,9 +62,9 @@ export async function renderNavigator(
 
   await render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
-      <SWRConfig value={SWR_CONFIG}>
+      <SessionScope>
         <NavigationContainer ref={navigation}>{navigator}</NavigationContainer>
-      </SWRConfig>
+      </SessionScope>
       <ToastHost />
     </SafeAreaProvider>
   );

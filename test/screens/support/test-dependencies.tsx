@@ -6,7 +6,7 @@ import {
   type DatePickerProps,
 } from "@/src/services/dependencies";
 
-/** A handler returns the response, or throws an AppError. A call without a handler never settles. */
+/** A handler returns the response, or throws an AppError. A call without a handler stays pending. */
 export type CallableHandlers = {
   [Name in CallableName]?: (
     request: CallableRequest<Name>
@@ -23,6 +23,19 @@ export function createDeferred<Value>() {
   return { promise, resolve, reject };
 }
 
+const pendingCalls: { reject(error: Error): void }[] = [];
+
+function createPendingCall(): Promise<unknown> {
+  const call = createDeferred();
+  pendingCalls.push(call);
+  return call.promise;
+}
+
+// The 15 s timeout of a pending call would keep the Jest process alive.
+afterEach(() => {
+  pendingCalls.splice(0).forEach((call) => call.reject(new Error("The test has ended.")));
+});
+
 function TestDatePicker({ onSelect }: DatePickerProps) {
   return <TextInput aria-label="Choose a date" onChangeText={onSelect} />;
 }
@@ -35,7 +48,7 @@ export function registerTestDependencies(
   const backend = {
     call: jest.fn(async (name: CallableName, request: unknown): Promise<unknown> => {
       const handler = handlers[name];
-      return handler ? handler(request as never) : createDeferred().promise;
+      return handler ? handler(request as never) : createPendingCall();
     }),
     signIn: jest.fn(async (_customToken: string) => undefined),
     signOut: jest.fn(async () => undefined),

@@ -16,9 +16,11 @@ interface CardBarcodeProps {
   /** The white width that the bars and their quiet zones may fill. */
   width: number;
   height: number;
+  /** Uses all of `width`, even if a bar is then not a whole number of device pixels. */
+  fillsWidth?: boolean;
 }
 
-export function CardBarcode({ cardNumber, width, height }: CardBarcodeProps) {
+export function CardBarcode({ cardNumber, width, height, fillsWidth = false }: CardBarcodeProps) {
   const { barcodeSymbology } = useLibraryProfile();
   const barcode = useMemo(
     () => selectLinearBarcode(cardNumber, barcodeSymbology),
@@ -33,7 +35,11 @@ export function CardBarcode({ cardNumber, width, height }: CardBarcodeProps) {
           <Barcode
             value={cardNumber}
             format={barcode.format}
-            singleBarWidth={getModuleWidth(barcode.moduleCount, width, PixelRatio.get())}
+            singleBarWidth={
+              fillsWidth
+                ? width / barcode.moduleCount
+                : getModuleWidth(barcode.moduleCount, width, PixelRatio.get())
+            }
             height={height}
             lineColor={barcodeBar}
             backgroundColor={barcodeSpace}

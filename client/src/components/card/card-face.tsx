@@ -12,8 +12,17 @@ import { Text } from "../ui/text";
 
 // Limits the face's height at large text sizes, so that the barcode stays on screen.
 const MAX_FONT_SCALE = 1.3;
+const BANK_CARD_ASPECT_RATIO = 1.586;
+const PHOTO_WIDTH_FRACTION = 0.27;
+const MAX_LARGE_NAME_LENGTH = 20;
 
-export function CardFace({ member, photoUri }: { member: Member; photoUri: string | undefined }) {
+interface CardFaceProps {
+  member: Member;
+  photoUri: string | undefined;
+  width: number;
+}
+
+export function CardFace({ member, photoUri, width }: CardFaceProps) {
   const colors = useColors();
   const { collegeName } = useLibraryProfile();
 
@@ -23,7 +32,10 @@ export function CardFace({ member, photoUri }: { member: Member; photoUri: strin
       start={{ x: 1, y: 0 }}
       end={{ x: 0, y: 1 }}
     >
-      <View className="gap-4 overflow-hidden px-5 pb-5 pt-4">
+      <View
+        style={{ minHeight: Math.round(width / BANK_CARD_ASPECT_RATIO) }}
+        className="justify-between gap-4 overflow-hidden px-5 pb-5 pt-4"
+      >
         <View className="absolute right-3 top-3 items-center justify-center">
           <View className="absolute">
             <LampGlow size={380} />
@@ -48,10 +60,19 @@ export function CardFace({ member, photoUri }: { member: Member; photoUri: strin
 
         <View className="flex-row items-center gap-4">
           <View className="rounded-full border-2 border-lamp p-[3px]">
-            <Avatar name={member.name} photoUri={photoUri} size={80} />
+            <Avatar
+              name={member.name}
+              photoUri={photoUri}
+              size={Math.round(width * PHOTO_WIDTH_FRACTION)}
+            />
           </View>
           <View className="flex-1 gap-1.5">
-            <Text variant="title" color="onNight" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text
+              variant={member.name.length > MAX_LARGE_NAME_LENGTH ? "body" : "title"}
+              weight="semibold"
+              color="onNight"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {member.name}
             </Text>
             <View className="self-start rounded-full bg-lamp px-3 py-0.5">

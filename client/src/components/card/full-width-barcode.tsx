@@ -35,7 +35,12 @@ export function FullWidthBarcode({ member, warning, onClose }: FullWidthBarcodeP
           {member.name}
         </Text>
         {warning && <CardWarningBand warning={warning} />}
-        <CardBarcode cardNumber={member.cardNumber} width={width} height={BARCODE_HEIGHT} />
+        <CardBarcode
+          cardNumber={member.cardNumber}
+          width={width}
+          height={BARCODE_HEIGHT}
+          fillsWidth
+        />
         <View className="mt-4 self-center rounded-full bg-night px-10 py-3">
           <Text weight="semibold" color="onNight">
             Close

@@ -21,7 +21,7 @@ export function MemberCard({ member, photoUri }: { member: Member; photoUri: str
   return (
     <View style={[SHADOWS.raised, { width }]} className="self-center rounded-3xl">
       <View className="overflow-hidden rounded-t-3xl border-x border-t border-night bg-night dark:border-outline">
-        <CardFace member={member} photoUri={photoUri} />
+        <CardFace member={member} photoUri={photoUri} width={width} />
       </View>
       {warning ? <CardWarningBand warning={warning} /> : <View className="h-1 bg-lamp" />}
       <Pressable

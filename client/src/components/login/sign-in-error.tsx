@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useCountdown } from "@/src/hooks/useCountdown";
 import type { AppError } from "@/src/utils/app-error";
 import { formatCountdown } from "@/src/utils/dates";
@@ -6,8 +7,10 @@ import { Notice } from "../ui/notice";
 
 export function SignInError({ error, onRetry }: { error: AppError; onRetry(): void }) {
   const secondsLeft = useCountdown(error.retryAt);
+  // On a phone whose clock is ahead, retryAt is already past, so the server's message is shown.
+  const [hasCountdown] = useState(secondsLeft > 0);
 
-  if (!error.retryAt) {
+  if (!hasCountdown) {
     return <ErrorNotice error={error} onRetry={error.isRetryable ? onRetry : undefined} />;
   }
   if (secondsLeft === 0) return <Notice message="You can try to sign in again now." />;
