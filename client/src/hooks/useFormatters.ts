@@ -1,4 +1,4 @@
-import { formatMoney } from "@lamplight/contracts";
+import { formatMoney, toLibraryDate } from "@lamplight/contracts";
 import { useMemo } from "react";
 import { formatDate, formatDateTime, formatTime } from "@/src/utils/dates";
 import { useLibraryProfile } from "./useSession";
@@ -9,6 +9,7 @@ export function useFormatters() {
   return useMemo(
     () => ({
       formatDate,
+      toLibraryDate: (timestamp: string) => toLibraryDate(new Date(timestamp), timeZone),
       formatTime: (timestamp: string) => formatTime(timestamp, timeZone),
       formatDateTime: (timestamp: string) => formatDateTime(timestamp, timeZone),
       formatMoney: (minorAmount: number) => formatMoney(minorAmount, currency),
