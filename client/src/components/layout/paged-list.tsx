@@ -10,7 +10,7 @@ import { Skeleton } from "../ui/skeleton";
 import { List } from "./list";
 
 interface PagedListProps<Item> extends Pick<FlashListProps<Item>, "renderItem" | "keyExtractor"> {
-  list: Omit<ReturnType<typeof usePagedList<Item, unknown>>, "mutate">;
+  list: Omit<ReturnType<typeof usePagedList<Item, unknown>>, "mutate" | "summary">;
   /** Scrolls with the rows, and stays mounted in every state. */
   header?: ReactElement;
   emptyState: ReactElement;
