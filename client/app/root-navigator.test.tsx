@@ -73,7 +73,7 @@ it("keeps the lamp sound switched off after sign-out", async () => {
   });
   await pressButton("Settings");
 
-  await fireEvent(screen.getByRole("switch", { name: "Lamp sound" }), "valueChange", false);
+  await fireEvent(screen.getByLabelText("Lamp sound"), "valueChange", false);
   await signOutFromSettings();
 
   expect(device.playLampSound).not.toHaveBeenCalled();
