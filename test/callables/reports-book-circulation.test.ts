@@ -1,5 +1,5 @@
 import { REPORT_PAGE_SIZE } from "@lamplight/contracts";
-import { afterEach, beforeEach, describe, expect, it } from "vitest";
+import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 import { startTestBackend, type TestBackend } from "../support/backend";
 import { isRealKoha, type ItemReference } from "../support/fixtures";
 
@@ -141,6 +141,23 @@ describe.skipIf(isRealKoha)("aggregateCirculation", () => {
     await runAggregation();
 
     expect((await getReport()).issues).toBe(1);
+  });
+
+  it("stops at its time budget, and the next run continues", async () => {
+    await createLoans(await backend.fixtures.createItem(), ["2026-09-12"]);
+    const { history } = backend.getServices().library;
+    const { hasIssuesBefore } = history;
+    // Each day now takes one of the budget's five minutes.
+    vi.spyOn(history, "hasIssuesBefore").mockImplementation((date) => {
+      backend.clock.advance({ minutes: 1 });
+      return hasIssuesBefore(date);
+    });
+    await runAggregation();
+    expect(await getReport()).toMatchObject({ issues: 0, uncountedDays: 14 });
+
+    await runAggregation();
+
+    expect(await getReport()).toMatchObject({ issues: 1, uncountedDays: 0 });
   });
 
   it("resumes after a failure of the library system", async () => {
