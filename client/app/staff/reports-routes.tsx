@@ -1,3 +1,6 @@
+import { Tab } from "../common/tab-navigator";
+import { ReportsScreen } from "./reports-screen";
+
 export type ReportsRouteParams = { Reports: undefined };
 
-export const reportsRoutes = null;
+export const reportsRoutes = <Tab.Screen name="Reports" getComponent={() => ReportsScreen} />;
