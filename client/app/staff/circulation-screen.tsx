@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { ScrollView } from "react-native";
 import { DeskControls } from "@/src/components/circulation/desk-controls";
 import { DeskMemberCard } from "@/src/components/circulation/desk-member-card";
 import { EntryList } from "@/src/components/circulation/entry-list";
@@ -28,34 +28,32 @@ export function CirculationScreen() {
       headerActions={<CameraToggle />}
       footer={<DeskControls state={state} actions={actions} disabled={isDisabled} />}
     >
-      {/* Clipped rather than pinned, so that the soft keyboard never pushes the input off screen. */}
-      <View className="flex-1 overflow-hidden">
-        <View className="gap-2 px-4">
-          {isCameraShown && <ScanCamera disabled={isDisabled} onScan={actions.addScan} />}
-          {member && (
-            <DeskMemberCard
-              member={member}
-              disabled={isDisabled || cardPhoto.isSaving}
-              onChangePhoto={() => cardPhoto.startCapture(member.cardNumber)}
+      {/* The height is capped so that the list keeps its share at large text sizes. */}
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        className="max-h-[60%] grow-0"
+        contentContainerClassName="gap-2 px-4 pb-2"
+      >
+        {isCameraShown && <ScanCamera disabled={isDisabled} onScan={actions.addScan} />}
+        {member && (
+          <DeskMemberCard
+            member={member}
+            disabled={isDisabled || cardPhoto.isSaving}
+            onChangePhoto={() => cardPhoto.startCapture(member.cardNumber)}
+          />
+        )}
+        {cardPhoto.errorMessage ? (
+          <Notice tone="danger" message={cardPhoto.errorMessage} onDismiss={cardPhoto.dismissError}>
+            <Button
+              variant="text"
+              label="Retry"
+              disabled={isDisabled}
+              onPress={cardPhoto.retrySave}
             />
-          )}
-          {cardPhoto.errorMessage ? (
-            <Notice
-              tone="danger"
-              message={cardPhoto.errorMessage}
-              onDismiss={cardPhoto.dismissError}
-            >
-              <Button
-                variant="text"
-                label="Retry"
-                disabled={isDisabled}
-                onPress={cardPhoto.retrySave}
-              />
-            </Notice>
-          ) : null}
-        </View>
-        <EntryList state={state} actions={actions} />
-      </View>
+          </Notice>
+        ) : null}
+      </ScrollView>
+      <EntryList state={state} actions={actions} />
       {cardPhoto.isCapturing && (
         <PhotoCaptureSheet
           initialFacing="back"

@@ -54,6 +54,10 @@ export function hasStatus(entry: DeskEntry, ...statuses: EntryStatus[]): boolean
   return statuses.includes(entry.outcome.status);
 }
 
+export function hasPendingWrite(entries: DeskEntry[]): boolean {
+  return entries.some((entry) => entry.pendingWrite !== null);
+}
+
 export function countEntries(entries: DeskEntry[], ...statuses: EntryStatus[]): number {
   return entries.filter((entry) => hasStatus(entry, ...statuses)).length;
 }

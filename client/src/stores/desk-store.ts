@@ -55,6 +55,7 @@ export function createDeskStore() {
     /** Starts an empty list with no member, after a warning if a scan has no result. */
     startList(mode: DeskMode): void {
       setState((state) => requestSwitch(state, { mode, member: null }));
+      if (getState().prompt) playHaptic("warning");
     },
 
     answerSwitch(isAccepted: boolean): void {

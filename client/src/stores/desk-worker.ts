@@ -5,7 +5,13 @@ import { playHaptic } from "@/src/services/device/haptics";
 import { toAppError } from "@/src/utils/app-error";
 import { listReturnWarnings } from "@/src/utils/desk-text";
 import { applyScanResult, failChecks } from "./desk-scans";
-import { hasStatus, updateEntry, type DeskEntry, type DeskState } from "./desk-state";
+import {
+  hasPendingWrite,
+  hasStatus,
+  updateEntry,
+  type DeskEntry,
+  type DeskState,
+} from "./desk-state";
 import { applyWriteError } from "./desk-writes";
 
 type DeskStore = StoreApi<DeskState>;
@@ -47,7 +53,7 @@ async function writeEntry(store: DeskStore, entryId: number, write: DeskWrite): 
     store.setState((state) => applyWriteError(state, entryId, write, error));
     playHaptic(error.isUnconfirmed ? "warning" : "error");
   }
-  if (!store.getState().entries.some((entry) => entry.pendingWrite)) void refreshMember(store);
+  if (!hasPendingWrite(store.getState().entries)) void refreshMember(store);
 }
 
 /** On failure the previous figures stay. They decide nothing: the server checks every write. */

@@ -1,13 +1,13 @@
 import { View } from "react-native";
-import { countEntries, type DeskState } from "@/src/stores/desk-state";
+import { countEntries, hasPendingWrite, type DeskState } from "@/src/stores/desk-state";
 import type { DeskActions } from "@/src/stores/desk-store";
-import { summarizeResults } from "@/src/utils/desk-text";
 import { formatCount } from "@/src/utils/text";
 import { ScanInput } from "../scanner/scan-input";
 import { Button } from "../ui/button";
 import { Notice } from "../ui/notice";
 import { SegmentedToggle } from "../ui/segmented-toggle";
 import { DeskQuestion } from "./desk-question";
+import { ResultTotals } from "./result-totals";
 
 const MODE_OPTIONS = [
   { value: "issue", label: "Issue" },
@@ -30,50 +30,54 @@ function NextStep({ state, actions, disabled }: DeskControlsProps) {
     return (
       <Button
         label={`Confirm ${mode} of ${formatCount(readyCount, "book")}`}
-        busy={entries.some((entry) => entry.pendingWrite)}
+        busy={hasPendingWrite(entries)}
         disabled={disabled || countEntries(entries, "unchecked") > 0}
         onPress={actions.confirmEntries}
       />
     );
   }
 
-  const summary = summarizeResults(entries);
-  return summary && <Notice tone={summary.tone} message={summary.message} />;
+  return <ResultTotals entries={entries} />;
 }
 
-export function DeskControls({ state, actions, disabled }: DeskControlsProps) {
-  const { mode, member, entries, prompt, notice } = state;
-  const isSwitchDisabled =
-    disabled || prompt !== null || entries.some((entry) => entry.pendingWrite);
+function ListControls({ state, actions, disabled }: DeskControlsProps) {
+  const { mode, member, entries } = state;
+  const isDisabled = disabled || hasPendingWrite(entries);
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      <View className="min-w-36 flex-1">
+        <SegmentedToggle
+          label="Issue or return"
+          options={MODE_OPTIONS}
+          value={mode}
+          disabled={isDisabled}
+          onChange={actions.startList}
+        />
+      </View>
+      <Button
+        compact
+        variant="secondary"
+        label={mode === "issue" ? "Next member" : "Clear list"}
+        disabled={isDisabled || (!member && entries.length === 0)}
+        className="min-w-32"
+        onPress={() => actions.startList(mode)}
+      />
+    </View>
+  );
+}
 
+export function DeskControls(props: DeskControlsProps) {
+  const { mode, member, prompt, notice } = props.state;
   return (
     <>
       {notice && !prompt ? <Notice tone="warning" message={notice} /> : null}
-      <NextStep state={state} actions={actions} disabled={disabled} />
+      <NextStep {...props} />
       <ScanInput
         label={mode === "issue" && !member ? "Card number" : "Book barcode"}
-        disabled={disabled}
-        onScan={actions.addScan}
+        disabled={props.disabled}
+        onScan={props.actions.addScan}
       />
-      <View className="flex-row flex-wrap items-center gap-2">
-        <View className="min-w-36 flex-[2]">
-          <SegmentedToggle
-            label="Issue or return"
-            options={MODE_OPTIONS}
-            value={mode}
-            disabled={isSwitchDisabled}
-            onChange={actions.startList}
-          />
-        </View>
-        <Button
-          compact
-          variant="secondary"
-          label={mode === "issue" ? "Next member" : "Clear list"}
-          disabled={isSwitchDisabled || (!member && entries.length === 0)}
-          className="min-w-32"
-          onPress={() => actions.startList(mode)}
-        />
-      </View>
+      {!prompt && <ListControls {...props} />}
     </>
   );
 }

@@ -7,7 +7,6 @@ import { useMemberPhoto } from "@/src/hooks/useMemberPhoto";
 import { formatCount } from "@/src/utils/text";
 import { MemberStatusBadge } from "../member/member-status-badge";
 import { Avatar } from "../ui/avatar";
-import { Badge } from "../ui/badge";
 import { Card } from "../ui/card";
 import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
@@ -21,6 +20,7 @@ interface DeskMemberCardProps {
 export function DeskMemberCard({ member, disabled, onChangePhoto }: DeskMemberCardProps) {
   const { formatMoney } = useFormatters();
   const photoUri = useMemberPhoto(member);
+  const hasFines = member.finesTotal > 0;
   useAnnouncement(`${member.name}, ${member.status}`);
 
   return (
@@ -32,29 +32,31 @@ export function DeskMemberCard({ member, disabled, onChangePhoto }: DeskMemberCa
         onPress={onChangePhoto}
         className="active:opacity-70"
       >
-        <Avatar name={member.name} photoUri={photoUri} size={64} />
-        <View className="absolute -bottom-1 -right-1 h-7 w-7 items-center justify-center rounded-full border-2 border-surface bg-brand">
-          <Icon name="camera" size={14} color="onBrand" />
+        <Avatar name={member.name} photoUri={photoUri} size={56} />
+        <View className="absolute -bottom-1 -right-1 h-6 w-6 items-center justify-center rounded-full border-2 border-surface bg-brand">
+          <Icon name="camera" size={12} color="onBrand" />
         </View>
       </Pressable>
       <View accessible className="flex-1">
-        <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-          {member.name}
-        </Text>
-        <Text variant="detail" color="inkSoft" tabular maxFontSizeMultiplier={1.4}>
-          {CATEGORY_LABELS[member.category]} · {member.cardNumber}
-        </Text>
-        <View className="mt-1 flex-row flex-wrap gap-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="heading" numberOfLines={2} className="shrink">
+            {member.name}
+          </Text>
           {member.status !== "active" && <MemberStatusBadge member={member} />}
-          <Badge tone="neutral" label={formatCount(member.loanCount, "loan")} />
+          <Text variant="detail" color="inkSoft" tabular className="shrink">
+            {CATEGORY_LABELS[member.category]} · {member.cardNumber}
+          </Text>
+        </View>
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="label">{formatCount(member.loanCount, "loan")}</Text>
           {member.overdueCount > 0 && (
-            <Badge tone="danger" label={`${member.overdueCount} overdue`} />
+            <Text variant="label" color="bad">
+              {member.overdueCount} overdue
+            </Text>
           )}
-          {member.finesTotal > 0 ? (
-            <Badge tone="warning" label={`Owes ${formatMoney(member.finesTotal)}`} />
-          ) : (
-            <Badge tone="neutral" label="No fines" />
-          )}
+          <Text variant="label" color={hasFines ? "lampInk" : "good"}>
+            {hasFines ? `Owes ${formatMoney(member.finesTotal)}` : "No fines"}
+          </Text>
         </View>
       </View>
     </Card>

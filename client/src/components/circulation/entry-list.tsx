@@ -1,6 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
+import { SCREEN_GUTTER } from "@/src/constants/tokens";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import type { DeskEntry, DeskState } from "@/src/stores/desk-state";
@@ -9,6 +10,9 @@ import { List } from "../layout/list";
 import { EmptyState } from "../ui/empty-state";
 import { EntryRow } from "./entry-row";
 import { getEntryView, type EntryViewContext } from "./entry-view";
+
+// Tighter than other lists, so that three results fit between the member and the controls.
+const LIST_STYLE = { paddingHorizontal: SCREEN_GUTTER };
 
 const EMPTY_STATES = {
   card: {
@@ -27,6 +31,10 @@ const EMPTY_STATES = {
     message: "No card is needed.",
   },
 } as const;
+
+function RowGap() {
+  return <View className="h-2" />;
+}
 
 function describeEntry(entry: DeskEntry, context: EntryViewContext): string {
   const { status, headline, messages = [] } = getEntryView(entry, context);
@@ -67,6 +75,8 @@ export function EntryList({ state, actions }: { state: DeskState; actions: DeskA
         data={entries}
         keyExtractor={(entry) => String(entry.id)}
         keyboardShouldPersistTaps="always"
+        contentContainerStyle={LIST_STYLE}
+        ItemSeparatorComponent={RowGap}
         renderItem={({ item: entry }) => (
           <EntryRow entry={entry} mode={mode} isPaused={isPaused} actions={actions} />
         )}

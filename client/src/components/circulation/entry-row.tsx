@@ -46,26 +46,26 @@ export const EntryRow = memo(function EntryRow({ entry, mode, isPaused, actions 
             <Text weight="medium" numberOfLines={2}>
               {title}
             </Text>
-            <View className="flex-row flex-wrap gap-x-2">
-              <Text variant="label" weight="semibold" color={color}>
-                {view.status}
-              </Text>
-              {item && (
-                <Text variant="detail" color="inkSoft" tabular className="shrink">
-                  {item.barcode}
-                </Text>
-              )}
-            </View>
             {item?.loan && (
               <Text variant="detail" color="inkSoft">
                 {formatMemberName(item.loan.borrower)}
               </Text>
             )}
-            {view.headline ? (
-              <Text variant="title" tabular>
-                {view.headline}
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Text variant="label" weight="semibold" color={color}>
+                {view.status}
               </Text>
-            ) : null}
+              {item && (
+                <Text variant="detail" color="inkSoft" tabular className="shrink grow">
+                  {item.barcode}
+                </Text>
+              )}
+              {view.headline ? (
+                <Text variant="title" tabular className="pr-2">
+                  {view.headline}
+                </Text>
+              ) : null}
+            </View>
           </View>
         </View>
         {view.isRemovable && (
@@ -78,8 +78,8 @@ export const EntryRow = memo(function EntryRow({ entry, mode, isPaused, actions 
         )}
       </View>
       {message ? (
-        <View className="-mt-1 flex-row items-center gap-1 pb-2 pl-12 pr-1">
-          <Text variant="label" className="flex-1">
+        <View className="flex-row items-center gap-1 border-t border-hairline pl-3 pr-1">
+          <Text variant="label" className="flex-1 py-2">
             {message}
           </Text>
           {view.action && (

@@ -1,7 +1,8 @@
-import type { DeskMode } from "@lamplight/contracts";
+import type { DeskMode, ScannedItem } from "@lamplight/contracts";
 import { TONES, type Tone } from "@/src/constants/tones";
 import type { DeskReceipt } from "@/src/services/circulation";
 import type { DeskEntry } from "@/src/stores/desk-state";
+import type { AppErrorCode } from "@/src/utils/app-error";
 import { formatDate } from "@/src/utils/dates";
 import { ACTION_LABELS, listReturnWarnings } from "@/src/utils/desk-text";
 import type { IconName } from "../ui/icon";
@@ -39,8 +40,15 @@ function getReceiptView(receipt: DeskReceipt, { formatMoney }: EntryViewContext)
   return createView(messages.length > 0 ? "warning" : "success", status, { headline, messages });
 }
 
-function getRefusalView({ code, message }: { code: string; message: string }): EntryView {
-  const details = { messages: [message], isRemovable: true };
+function getRefusalView(
+  { code, message }: { code: AppErrorCode; message: string },
+  item: ScannedItem | null
+): EntryView {
+  const isStillLost = code === "ITEM_NOT_ON_LOAN" && item?.isLost;
+  const messages = isStillLost
+    ? [message, "It is marked lost. Clear the mark in Koha."]
+    : [message];
+  const details = { messages, isRemovable: true };
   if (code === "ITEM_ALREADY_ISSUED") {
     return createView("warning", "On loan", { ...details, icon: "repeat", action: "renew" });
   }
@@ -72,7 +80,7 @@ export function getEntryView(entry: DeskEntry, context: EntryViewContext): Entry
         isRemovable: true,
       });
     case "refused":
-      return getRefusalView(outcome);
+      return getRefusalView(outcome, item);
     case "writeFailed":
       return createView("danger", ACTION_LABELS[outcome.write.action].failed, {
         messages: [outcome.message],
