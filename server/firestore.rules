@@ -41,8 +41,9 @@ service cloud.firestore {
         return isOwner(resource.data.memberId) && resource.data.status == 'pending';
       }
 
+      // A pattern counts code points, as the app's form does. size() counts an emoji twice.
       function isText(value, maxLength) {
-        return value is string && value.size() <= maxLength && value.matches('\\P{Cc}*');
+        return value is string && value.matches('\\P{Cc}{0,' + string(maxLength) + '}');
       }
 
       function isRequiredText(value, maxLength) {

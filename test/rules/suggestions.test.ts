@@ -1,5 +1,5 @@
 import { assertFails, initializeTestEnvironment } from "@firebase/rules-unit-testing";
-import { SUGGESTION_MAX_LENGTHS } from "@lamplight/contracts";
+import { SUGGESTION_MAX_LENGTHS, suggestionTextSchema } from "@lamplight/contracts";
 import { afterAll, afterEach, beforeEach, describe, expect, it } from "vitest";
 import type { TestUser } from "../support/backend";
 import { setUpBackend } from "../support/setup-backend";
@@ -67,6 +67,12 @@ describe("the owner's direct writes", () => {
 
   it.each(limits)("cannot set %s to more than %i characters", async (field, maxLength) => {
     await assertFails(collections.owner.doc(id).update({ [field]: "x".repeat(maxLength + 1) }));
+  });
+
+  it("can set a reason of 300 emoji, which the form accepts", async () => {
+    const reason = suggestionTextSchema.shape.reason.parse("📚".repeat(300));
+    await collections.owner.doc(id).update({ reason });
+    expect(await getStoredData()).toMatchObject({ reason });
   });
 
   it.each([
