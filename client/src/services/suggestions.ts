@@ -1,5 +1,6 @@
 import {
   NEXT_SUGGESTION_STATUSES,
+  SUGGESTION_PAGE_SIZE,
   type SuggestionDocument,
   type SuggestionStatus,
   type SuggestionText,
@@ -25,8 +26,6 @@ import {
 import { AppError } from "@/src/utils/app-error";
 import { runFirestore } from "./firestore";
 
-const PAGE_SIZE = 20;
-
 type StoredSuggestion = SuggestionDocument<Timestamp>;
 
 /** `createdAt` is an ISO timestamp. */
@@ -48,15 +47,15 @@ function fetchPage(
     orderBy(documentId(), direction),
     ...(cursor ? [startAfter(new Date(cursor.createdAt), cursor.id)] : []),
     // One extra document shows whether there is a next page.
-    limit(PAGE_SIZE + 1),
+    limit(SUGGESTION_PAGE_SIZE + 1),
   ];
   return runFirestore(async (firestore) => {
     const { docs } = await getDocs(query(getSuggestions(firestore), ...constraints));
-    const items = docs.slice(0, PAGE_SIZE).map((snapshot): Suggestion => {
+    const items = docs.slice(0, SUGGESTION_PAGE_SIZE).map((snapshot): Suggestion => {
       const stored = snapshot.data();
       return { ...stored, id: snapshot.id, createdAt: stored.createdAt.toDate().toISOString() };
     });
-    const lastItem = docs.length > PAGE_SIZE ? items.at(-1) : undefined;
+    const lastItem = docs.length > SUGGESTION_PAGE_SIZE ? items.at(-1) : undefined;
     return {
       items,
       nextCursor: lastItem ? { createdAt: lastItem.createdAt, id: lastItem.id } : null,

@@ -19,6 +19,7 @@ export const SUGGESTION_REFUSAL_CODES = [
 ] as const;
 
 export const MAX_PENDING_SUGGESTIONS = 5;
+export const SUGGESTION_PAGE_SIZE = 20;
 export const STAFF_NOTE_MAX_LENGTH = 300;
 /** server/firestore.rules enforces the same limits on the owner's direct edits. */
 export const SUGGESTION_MAX_LENGTHS = {
