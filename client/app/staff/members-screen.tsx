@@ -28,7 +28,7 @@ export function MembersScreen({ navigation }: ScreenProps<"Members">) {
 
   function handleFacultyAdded(card: string) {
     setIsAddingFaculty(false);
-    showToast("Faculty member added");
+    showToast("Member added. Next, let them set a PIN.");
     openMember(card);
   }
 

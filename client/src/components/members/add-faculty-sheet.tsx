@@ -44,7 +44,7 @@ export function AddFacultySheet({ onAdded, onClose }: AddFacultySheetProps) {
         control={control}
         name="mobile"
         label="Mobile number"
-        hint="They set a PIN here next, or later with Forgot PIN."
+        hint="Forgot PIN sends its code here."
         inputMode="tel"
       />
       <FormField

@@ -1,4 +1,5 @@
 import type { CallableResponse } from "@lamplight/contracts";
+import { useFocusEffect } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 import { useIsOnline } from "@/src/hooks/useIsOnline";
@@ -44,6 +45,9 @@ export function MemberDetail({ member, account, accountRead }: MemberDetailProps
   const visits = useMemberVisits(member.memberId);
   const recordVisit = useRecordVisit();
   const { unconfirmedPayment, setUnconfirmedPayment } = useUnconfirmedPayment(member.memberId);
+
+  // The screen stays mounted, and an earlier "Visit logged" must not look like a new one.
+  useFocusEffect(recordVisit.reset);
 
   async function handleRecordVisit() {
     await recordVisit.run(member.cardNumber);

@@ -110,7 +110,8 @@ export function PaymentSheet(props: PaymentSheetProps) {
       title={isPaid ? "Payment recorded" : "Record a payment"}
       isDirty={form.isDirty && !isPaid && !form.isUnconfirmed}
       busy={form.isPending}
-      error={form.error}
+      // UnconfirmedPaymentNotice already explains NOT_CONFIRMED.
+      error={form.error?.code === "NOT_CONFIRMED" ? undefined : form.error}
       onClose={props.onClose}
       footer={<PaymentActions {...props} form={form} />}
     >
