@@ -1,22 +1,19 @@
-import { toLibraryDate } from "@lamplight/contracts";
 import { View } from "react-native";
 import { SUGGESTION_STATUS_BADGES } from "@/src/constants/suggestion-statuses";
-import { useLibraryProfile } from "@/src/hooks/useSession";
+import { useFormatters } from "@/src/hooks/useFormatters";
 import type { Suggestion } from "@/src/services/suggestions";
-import { formatDate } from "@/src/utils/dates";
 import { Badge } from "../ui/badge";
 import { Text } from "../ui/text";
 
 export function SuggestionSummary({ suggestion }: { suggestion: Suggestion }) {
-  const { timeZone } = useLibraryProfile();
-  const createdDate = toLibraryDate(new Date(suggestion.createdAt), timeZone);
+  const { formatDate, toLibraryDate } = useFormatters();
 
   return (
     <View>
       <View className="mb-2 flex-row flex-wrap items-center justify-between gap-x-3">
         <Badge {...SUGGESTION_STATUS_BADGES[suggestion.status]} />
         <Text variant="caption" color="inkSoft" tabular>
-          Sent {formatDate(createdDate)}
+          Sent {formatDate(toLibraryDate(suggestion.createdAt))}
         </Text>
       </View>
       <Text weight="semibold">{suggestion.title}</Text>
