@@ -4,16 +4,17 @@ import { ErrorNotice } from "./error-notice";
 interface SubmitButtonProps {
   label: string;
   busy: boolean;
+  disabled?: boolean;
   error: { message: string; isRetryable: boolean } | undefined;
   onPress(): void;
 }
 
 /** A form's main button under its last error. It reads "Retry" when a retry can succeed. */
-export function SubmitButton({ label, busy, error, onPress }: SubmitButtonProps) {
+export function SubmitButton({ label, error, ...buttonProps }: SubmitButtonProps) {
   return (
     <>
       <ErrorNotice error={error} />
-      <Button label={error?.isRetryable ? "Retry" : label} busy={busy} onPress={onPress} />
+      <Button label={error?.isRetryable ? "Retry" : label} {...buttonProps} />
     </>
   );
 }
