@@ -72,6 +72,14 @@ describe("a crash during approval", () => {
     ]);
   });
 
+  it("reports the first attempt's category when the retry names another", async () => {
+    const { id } = await createApplicant(backend);
+    await crashApprovalAfter("creating the member", id);
+    clock.advance({ minutes: 1 });
+    const retry = { ...buildApproval(id), category: "faculty" } as const;
+    expect((await staff.call("approveApplication", retry)).category).toBe("student");
+  });
+
   it("does not adopt, or set the PIN of, an identical member that staff added in Koha", async () => {
     const { id, name, mobile, enrolmentNo } = await createApplicant(backend);
     await crashApprovalAfter("marking the approval as started", id);

@@ -1,16 +1,10 @@
-import { callFunction } from "@/src/services/call-function";
+import { loadPendingApplications } from "@/src/services/applications";
 import { usePagedList } from "./usePagedList";
 
 export function usePendingApplications(query: string) {
   return usePagedList(
     ["listApplications", query],
-    async (cursor: string | undefined) => {
-      const { applications, nextCursor } = await callFunction("listApplications", {
-        query,
-        cursor,
-      });
-      return { items: applications, nextCursor };
-    },
+    (cursor: string | undefined) => loadPendingApplications(query, cursor),
     { keepPreviousData: true }
   );
 }

@@ -33,3 +33,12 @@ export async function withdrawApplication(): Promise<void> {
   await ignoreMissingApplication(callFunction("withdrawApplication", {}));
   await clearAuthUser();
 }
+
+/** A search for several words can return an empty page that is not the last, so those are skipped. */
+export async function loadPendingApplications(query: string, cursor: string | undefined) {
+  let page = await callFunction("listApplications", { query, cursor });
+  while (page.applications.length === 0 && page.nextCursor) {
+    page = await callFunction("listApplications", { query, cursor: page.nextCursor });
+  }
+  return { items: page.applications, nextCursor: page.nextCursor };
+}

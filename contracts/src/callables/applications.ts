@@ -54,6 +54,8 @@ const applicationSchema = z.object({
   status: z.enum(["pending", "approved", "rejected"]),
   rejectReason: z.string().nullable(),
   cardNumber: z.string().nullable(),
+  /** The category that the member got. A resumed approval keeps that of its first attempt. */
+  category: memberCategorySchema.nullable(),
   createdAt: timestampSchema,
 });
 

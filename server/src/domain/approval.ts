@@ -1,4 +1,4 @@
-import type { MemberCategory } from "@lamplight/contracts";
+import { isMemberRole, type MemberCategory } from "@lamplight/contracts";
 import type { MemberRecord } from "../connectors/library-system/members";
 import type { SessionContext } from "../middleware/context";
 import { markApprovalStarted, markApproved } from "../models/application-lifecycle.model";
@@ -55,12 +55,13 @@ async function activateMember(member: MemberRecord, id: string, context: Session
   if (pin) await setMemberPin(member, pin, context);
   await deletePendingPin(context, id);
 
-  const { memberId, cardNumber } = member;
+  const { memberId, cardNumber, role } = member;
+  const category = isMemberRole(role) ? role : null;
   const application = await requireApplication(id, context);
   // Sent before the last write, so a crash can repeat the SMS but cannot lose it.
   const isSmsSent = await context.sms.sendCardNumber(application.mobile, cardNumber);
-  const isSaved = await markApproved(context, application, { memberId, cardNumber, isSmsSent });
-  if (!isSaved) throw createConflictRefusal();
+  const outcome = { memberId, cardNumber, category, isSmsSent };
+  if (!(await markApproved(context, application, outcome))) throw createConflictRefusal();
 }
 
 /** Checks that the application can be approved, and returns the writes that remain to be done. */

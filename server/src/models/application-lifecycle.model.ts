@@ -51,6 +51,7 @@ export async function createApplication(
     rejectReason: null,
     memberId: null,
     cardNumber: null,
+    category: null,
     isSmsSent: false,
     reviewedBy: null,
     reviewedAt: null,
@@ -103,7 +104,7 @@ export async function markApprovalStarted(
 export async function markApproved(
   context: SessionContext,
   application: StoredApplication,
-  outcome: { memberId: string; cardNumber: string; isSmsSent: boolean }
+  outcome: Pick<ApplicationDocument, "memberId" | "cardNumber" | "category" | "isSmsSent">
 ): Promise<boolean> {
   const photo = await findPhoto(context, application.authUserId);
   const batch = createUpdateBatch(context, application, {

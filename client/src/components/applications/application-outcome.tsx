@@ -10,11 +10,11 @@ export function ApplicationOutcome({ application }: { application: Application }
   if (!cardNumber) return null;
 
   return (
-    <View accessible className="items-center rounded-xl bg-night p-4">
-      <Text variant="caption" color="lamp">
+    <View accessible className="items-center rounded-xl bg-goodWash p-4">
+      <Text variant="caption" color="good">
         Card number
       </Text>
-      <Text variant="title" color="onNight" tabular selectable>
+      <Text variant="title" tabular selectable>
         {cardNumber}
       </Text>
     </View>

@@ -3,7 +3,7 @@ import { Notice } from "../ui/notice";
 
 /** Reports the last decision, and says whether another application follows. */
 export function DecisionNotice({ decision }: { decision: Decision }) {
-  const { name, status, cardNumber, mobile, nextId } = decision;
+  const { name, category, cardNumber, mobile, nextId } = decision;
   const hasSmsFailed = "isSmsSent" in decision && !decision.isSmsSent;
   const sentences = [
     cardNumber && `Card number ${cardNumber}.`,
@@ -13,7 +13,7 @@ export function DecisionNotice({ decision }: { decision: Decision }) {
   return (
     <Notice
       tone={hasSmsFailed ? "warning" : "success"}
-      title={`${name}: ${status}`}
+      title={category ? `${name}: approved as ${category}` : `${name}: rejected`}
       message={sentences.filter(Boolean).join(" ")}
     />
   );

@@ -44,17 +44,13 @@ export function CodeStep({ onChangeMobile, ...options }: CodeStepProps) {
       />
       <SubmitButton label="Continue" busy={isVerifying} error={error} onPress={submit} />
       <View>
-        <Button
-          variant="text"
-          label={
-            resendSeconds > 0
-              ? `Send a new code in ${formatCountdown(resendSeconds)}`
-              : "Send a new code"
-          }
-          busy={isResending}
-          disabled={resendSeconds > 0}
-          onPress={resendCode}
-        />
+        {resendSeconds > 0 ? (
+          <Text color="inkSoft" tabular className="py-3 text-center">
+            Send a new code in {formatCountdown(resendSeconds)}
+          </Text>
+        ) : (
+          <Button variant="text" label="Send a new code" busy={isResending} onPress={resendCode} />
+        )}
         <Button variant="text" label="Use another number" onPress={onChangeMobile} />
       </View>
       <Text variant="detail" color="inkSoft" className="text-center">

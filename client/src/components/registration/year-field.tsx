@@ -5,7 +5,7 @@ import { FieldError } from "../ui/field-error";
 import { Text } from "../ui/text";
 
 const LABEL = "Year of study";
-const OPTIONS = STUDY_YEARS.map((year) => ({ value: year, label: `Year ${year}` }));
+const OPTIONS = STUDY_YEARS.map((year) => ({ value: year, label: String(year) }));
 
 interface YearFieldProps {
   year: number | undefined;
