@@ -31,6 +31,11 @@ interface NewApplication extends Omit<ParsedRequest<"submitApplication">, "reque
   jpeg: Buffer;
 }
 
+interface ApprovalOutcome extends Pick<ApplicationDocument, "category" | "isSmsSent"> {
+  memberId: string;
+  cardNumber: string;
+}
+
 async function tryCommit(batch: WriteBatch): Promise<boolean> {
   return (await ignoreConflict(batch.commit())) !== null;
 }
@@ -104,7 +109,7 @@ export async function markApprovalStarted(
 export async function markApproved(
   context: SessionContext,
   application: StoredApplication,
-  outcome: Pick<ApplicationDocument, "memberId" | "cardNumber" | "category" | "isSmsSent">
+  outcome: ApprovalOutcome
 ): Promise<boolean> {
   const photo = await findPhoto(context, application.authUserId);
   const batch = createUpdateBatch(context, application, {

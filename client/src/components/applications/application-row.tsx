@@ -1,6 +1,6 @@
-import { countDaysBetween, toLibraryDate, type ApplicationSummary } from "@lamplight/contracts";
+import { countDaysBetween, type ApplicationSummary } from "@lamplight/contracts";
 import { View } from "react-native";
-import { useLibraryProfile } from "@/src/hooks/useSession";
+import { useFormatters } from "@/src/hooks/useFormatters";
 import { useToday } from "@/src/hooks/useToday";
 import { formatCount } from "@/src/utils/text";
 import { Avatar } from "../ui/avatar";
@@ -15,9 +15,9 @@ interface ApplicationRowProps {
 
 export function ApplicationRow({ application, onPress }: ApplicationRowProps) {
   const { name, enrolmentNo, course, year, createdAt } = application;
-  const { timeZone } = useLibraryProfile();
+  const { toLibraryDate } = useFormatters();
   const today = useToday();
-  const waitingDayCount = countDaysBetween(toLibraryDate(new Date(createdAt), timeZone), today);
+  const waitingDayCount = countDaysBetween(toLibraryDate(createdAt), today);
   return (
     <Card onPress={onPress} className="flex-row items-center gap-3">
       <Avatar name={name} />
