@@ -5,7 +5,7 @@ import { createFirebaseServices } from "@lamplight/server/services";
 import { bundleServer } from "../server/scripts/bundle";
 import { seedAppData } from "./college/app-data";
 import { LOOPBACK_HOST } from "./network/listen";
-import { DEV_PROJECT_ID } from "./project";
+import { DEV_PORTS, DEV_PROJECT_ID } from "./project";
 import type { RunningProcess } from "./stack/child-process";
 import { getEmulatorEnvironment, startEmulators } from "./stack/emulators";
 import { buildWebBundle, startExpo } from "./stack/expo";
@@ -14,8 +14,7 @@ import { checkPrerequisites } from "./stack/prerequisites";
 import { startStandIns } from "./stack/stand-ins";
 import { printSummary } from "./stack/summary";
 
-const APP_PORT = 8081;
-const EMULATOR_PORTS = { auth: 9099, firestore: 8080, functions: 5001 };
+const { app: APP_PORT, ...EMULATOR_PORTS } = DEV_PORTS;
 const EMULATOR_DIRECTORY = join(import.meta.dirname, ".firebase");
 const CORE_CALLABLES: CallableName[] = [
   "signIn",
@@ -55,9 +54,9 @@ async function warmCallables(): Promise<void> {
 
 async function startDevelopment(): Promise<void> {
   const { values } = parseArgs({ options: { lan: { type: "boolean", default: false } } });
-  await checkPrerequisites({ app: APP_PORT, ...EMULATOR_PORTS });
-  const environment = await startStandIns(process.env);
+  await checkPrerequisites();
   Object.assign(process.env, getEmulatorEnvironment(EMULATOR_PORTS));
+  const environment = await startStandIns(process.env);
   const services = createFirebaseServices(environment);
 
   console.log("Starting the Firebase emulators and Expo. The first start takes about a minute.");

@@ -1,6 +1,7 @@
 import { createServer } from "node:net";
 import { execa } from "execa";
 import { listenOnLoopback } from "../network/listen";
+import { DEV_PORTS } from "../project";
 
 const REQUIRED_COMMANDS = [
   {
@@ -22,19 +23,23 @@ function checkNodeVersion(): void {
   }
 }
 
-async function checkPortIsFree(service: string, port: number): Promise<void> {
-  try {
-    const listener = await listenOnLoopback(createServer(), port);
+export async function findBusyPort() {
+  for (const [service, port] of Object.entries(DEV_PORTS)) {
+    const listener = await listenOnLoopback(createServer(), port).catch(() => null);
+    if (!listener) return { service, port };
     await listener.close();
-  } catch {
-    throw new Error(`Port ${port} (${service}) is in use. Stop the program that holds it.`);
   }
+  return undefined;
 }
 
 /** Throws a one-line error for the first prerequisite that is not met. */
-export async function checkPrerequisites(ports: Record<string, number>): Promise<void> {
+export async function checkPrerequisites(): Promise<void> {
   checkNodeVersion();
-  for (const [service, port] of Object.entries(ports)) await checkPortIsFree(service, port);
+  const busyPort = await findBusyPort();
+  if (busyPort) {
+    const { port, service } = busyPort;
+    throw new Error(`Port ${port} (${service}) is in use. Stop the program that holds it.`);
+  }
   for (const { command, versionFlag, message } of REQUIRED_COMMANDS) {
     const { failed } = await execa(command, [versionFlag], { reject: false });
     if (failed) throw new Error(message);
