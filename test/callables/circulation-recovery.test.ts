@@ -88,6 +88,16 @@ describe.skipIf(isRealKoha)("Retry of an issue", () => {
     expect(getStandIn().requests.count(match)).toBe(1);
   });
 
+  it("keeps another desk from the copy while a timed-out write may still be running", async () => {
+    const parties = await createParties();
+    const member = await fixtures.createMember({ role: "student" });
+    await callWithFault("issueItem", createIssueRequest(parties), { match, effect: "hang" });
+
+    const refusal = await desk.getRefusalWithoutChange("issueItem", { ...parties, member });
+
+    expect(refusal.code).toBe("BUSY");
+  });
+
   it("issues the copy once a timed-out write can no longer be running", async () => {
     const parties = await createParties();
     const request = createIssueRequest(parties);

@@ -41,6 +41,19 @@ describe("findItem", () => {
   });
 });
 
+describe("findBorrower", () => {
+  it("reads a member's id, expiry and balance", async () => {
+    const member = await fixtures.createMember({ role: "student", expiry: "2099-06-30" });
+    await fixtures.addCharge({ member, amount: 4_050 });
+
+    expect(await circulation.findBorrower(member.cardNumber)).toEqual({
+      memberId: member.memberId,
+      expiry: "2099-06-30",
+      balance: 4_050,
+    });
+  });
+});
+
 describe("issue", () => {
   it("creates a loan that findOpenLoan finds by copy and by id", async () => {
     const { member, item } = await readRecords(await createParties());

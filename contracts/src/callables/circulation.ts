@@ -83,7 +83,6 @@ export const circulationCallables = {
       loanId: z.int().positive().optional(),
     }),
     response: z.object({
-      title: z.string(),
       /** What the library system charged for this return, whether or not it is paid. */
       fine: moneySchema,
       /** The return has cleared the copy's lost mark. */

@@ -1,8 +1,8 @@
 import type { CallableResponse, ParsedRequest } from "@lamplight/contracts";
-import { NOT_ON_LOAN } from "../connectors/library-system/circulation";
 import {
   createItemNotFoundRefusal,
   createRefusal,
+  describeNotOnLoan,
   getLockKeys,
   requireResult,
 } from "../domain/circulation";
@@ -18,21 +18,20 @@ interface ReturnSubject {
   memberId: string;
   barcode: string;
   loanId: number;
-  title: string;
   wasLost: boolean;
 }
 
 async function requireItemOnLoan({ barcode, loanId }: ReturnRequest, { library }: Services) {
   const { circulation } = library;
   const [item, scannedLoan] = await Promise.all([
-    circulation.findItem(barcode),
+    circulation.findItemStatus(barcode),
     loanId ? circulation.findOpenLoan({ loanId }) : null,
   ]);
   if (!item) throw createItemNotFoundRefusal(barcode);
   if (scannedLoan?.itemId === item.itemId) return { item, loan: scannedLoan };
 
   const loan = await circulation.findOpenLoan({ itemId: item.itemId });
-  if (!loan) throw createRefusal(NOT_ON_LOAN);
+  if (!loan) throw createRefusal(describeNotOnLoan(item));
   if (loanId) {
     throw new Refusal("RETURN_REFUSED", "This copy has been issued again since it was scanned.");
   }
@@ -45,22 +44,22 @@ async function prepareReturn(
 ): Promise<PreparedWrite<ReturnSubject, ReturnResult>> {
   const { circulation } = services.library;
   const { item, loan } = await requireItemOnLoan(request, services);
-  const { barcode, title, isLost: wasLost } = item;
+  const { barcode, isLost: wasLost } = item;
   return {
     lockKeys: getLockKeys(item, loan.memberId),
-    subject: { memberId: loan.memberId, barcode, loanId: loan.loanId, title, wasLost },
+    subject: { memberId: loan.memberId, barcode, loanId: loan.loanId, wasLost },
     async execute() {
       const returnedAt = services.clock.now();
       const routing = requireResult(await circulation.checkIn(item, returnedAt));
       // The library system fines by `returnedAt`, so a loan that is not yet due has no fine to read.
       const fine = returnedAt < loan.dueAt ? 0 : await circulation.getReturnFine(loan);
-      return { title, fine, wasLost, ...routing };
+      return { fine, wasLost, ...routing };
     },
   };
 }
 
 async function recoverReturn(
-  { loanId, memberId, title, wasLost }: ReturnSubject,
+  { loanId, memberId, wasLost }: ReturnSubject,
   { library }: Services
 ): Promise<ReturnResult | null> {
   const { circulation, members } = library;
@@ -74,7 +73,7 @@ async function recoverReturn(
   ]);
   const holder = hold && (await members.findById(hold.memberId));
   const reservedFor = holder && { name: holder.name, cardNumber: holder.cardNumber };
-  return { title, fine, wasLost, reservedFor, transferTo: hold?.transferTo ?? null };
+  return { fine, wasLost, reservedFor, transferTo: hold?.transferTo ?? null };
 }
 
 export function returnItem(request: ReturnRequest, context: SessionContext) {

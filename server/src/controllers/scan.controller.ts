@@ -1,5 +1,5 @@
 import type { DeskMember, ParsedRequest, ScannedItem } from "@lamplight/contracts";
-import { NOT_ON_LOAN } from "../connectors/library-system/circulation";
+import { describeNotOnLoan } from "../domain/circulation";
 import { toMember } from "../domain/member";
 import { findPhotoVersion } from "../models/photo.model";
 import type { Services } from "../services";
@@ -18,7 +18,7 @@ async function checkItemForIssue(
 ): Promise<ScannedItem | null> {
   const [item, member] = await Promise.all([
     library.circulation.findItem(barcode),
-    card ? library.members.findByCard(card) : null,
+    card ? library.circulation.findBorrower(card) : null,
   ]);
   if (!item) return null;
   const refusal = member && (await library.circulation.findIssueRefusal(member, item));
@@ -34,7 +34,7 @@ async function checkItemForReturn(
 
   const loan = await library.circulation.findOpenLoan({ itemId: item.itemId });
   const borrower = loan && (await library.members.findById(loan.memberId));
-  if (!loan || !borrower) return { ...item, refusal: NOT_ON_LOAN, loan: null };
+  if (!loan || !borrower) return { ...item, refusal: describeNotOnLoan(item), loan: null };
   return { ...item, refusal: null, loan: { ...loan, borrower } };
 }
 

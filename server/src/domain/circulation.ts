@@ -1,8 +1,11 @@
 import type { CirculationRefusal } from "@lamplight/contracts";
-import type { ItemRecord, WriteOutcome } from "../connectors/library-system/circulation";
+import {
+  NOT_ON_LOAN,
+  type ItemStatus,
+  type WriteOutcome,
+} from "../connectors/library-system/circulation";
 import { Refusal } from "../refusal";
 import type { Services } from "../services";
-import { requireMemberByCard } from "./member";
 
 export function createRefusal({ code, message }: CirculationRefusal): Refusal {
   return new Refusal(code, message);
@@ -17,21 +20,27 @@ export function createItemNotFoundRefusal(barcode: string): Refusal {
   return new Refusal("ITEM_NOT_FOUND", `No book has the barcode ${barcode}.`, { field: "barcode" });
 }
 
-/** Reads both records concurrently. If both are missing, the refusal is the member's. */
-export async function requireMemberAndItem(
-  { card, barcode }: { card: string; barcode: string },
-  services: Services
-) {
-  const [member, item] = await Promise.allSettled([
-    requireMemberByCard(card, services),
-    services.library.circulation.findItem(barcode),
-  ]);
-  if (member.status === "rejected") throw member.reason;
-  if (item.status === "rejected") throw item.reason;
-  if (!item.value) throw createItemNotFoundRefusal(barcode);
-  return { member: member.value, item: item.value };
+/** The library system is not asked, because even a refused check-in can change the copy. */
+export function describeNotOnLoan({ isWithdrawn }: ItemStatus): CirculationRefusal {
+  if (!isWithdrawn) return NOT_ON_LOAN;
+  return { ...NOT_ON_LOAN, message: `${NOT_ON_LOAN.message}. It is withdrawn: do not shelve it.` };
 }
 
-export function getLockKeys({ itemId }: ItemRecord, memberId: string): string[] {
+export async function requireMemberAndItem(
+  { card, barcode }: { card: string; barcode: string },
+  { library }: Services
+) {
+  const [member, item] = await Promise.all([
+    library.circulation.findBorrower(card),
+    library.circulation.findItemStatus(barcode),
+  ]);
+  if (!member) {
+    throw new Refusal("MEMBER_NOT_FOUND", `No member has the card ${card}.`, { field: "card" });
+  }
+  if (!item) throw createItemNotFoundRefusal(barcode);
+  return { member, item };
+}
+
+export function getLockKeys({ itemId }: ItemStatus, memberId: string): string[] {
   return [`item:${itemId}`, `member:${memberId}`];
 }

@@ -156,10 +156,11 @@ async function completeAttempt(
   context: SessionContext
 ): Promise<void> {
   await Promise.all([
-    saveResult(context, attempt, result),
     recordAudit(context, attempt.requestId, { action: name, subject: attempt.subject }),
     releaseLocks(context, attempt),
   ]);
+  // Last, because a retry repeats the steps above only while there is no stored result.
+  await saveResult(context, attempt, result);
 }
 
 function logUnconfirmedWrite(

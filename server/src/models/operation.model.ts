@@ -125,7 +125,6 @@ export async function suspendAttempt(
 ): Promise<void> {
   if (!mayRunUntil) await releaseLocks(services, attempt);
   await getOperationReference<object, object>(services, attempt.requestId).update({
-    result: null,
     isRunning: false,
     mayRunUntil: mayRunUntil && Timestamp.fromDate(mayRunUntil),
   });

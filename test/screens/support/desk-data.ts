@@ -1,4 +1,4 @@
-import type { CallableResponse, DeskMember, ScannedItem } from "@lamplight/contracts";
+import type { CallableResponse, ScannedItem } from "@lamplight/contracts";
 import { buildMember } from "./test-data";
 import type { CallableHandlers } from "./test-dependencies";
 
@@ -22,7 +22,6 @@ export function buildScannedItem(
 
 export function buildReturnResponse(overrides: Partial<CallableResponse<"returnItem">> = {}) {
   return {
-    title: "Title",
     fine: 0,
     wasLost: false,
     reservedFor: null,

@@ -2,10 +2,10 @@ import type { CirculationRefusal } from "@lamplight/contracts";
 import type { Settings } from "../../config/settings";
 import {
   WriteNotSentError,
+  type Borrower,
   type CirculationDesk,
-  type ItemRecord,
+  type ItemStatus,
 } from "../library-system/circulation";
-import type { MemberRecord } from "../library-system/members";
 import { availabilitySchema, listRefusingCodes } from "./availability";
 import { describeIssueReasons, formatDisplayDate } from "./issue-reasons";
 import { createLoanSchema, type LoanReader } from "./loans";
@@ -32,7 +32,7 @@ export function createIssueDesk(
   const loanSchema = createLoanSchema(settings.LIBRARY_TIME_ZONE);
 
   /** The checks that Koha's write omits, depending on IssueLostItem and AutoReturnCheckedOutItems. */
-  async function findItemRefusal(member: MemberRecord, item: ItemRecord) {
+  async function findItemRefusal(member: Borrower, item: ItemStatus) {
     const context = { findings: {}, memberExpiry: member.expiry, settings };
     if (item.isLost) return describeIssueReasons(["ITEM_LOST"], context);
 
@@ -44,7 +44,7 @@ export function createIssueDesk(
     return { code, message: `${message} Due ${formatDisplayDate(loan.dueDate)}.` };
   }
 
-  async function checkAvailability(member: MemberRecord, item: ItemRecord) {
+  async function checkAvailability(member: Borrower, item: ItemStatus) {
     const query = { patron_id: member.memberId, item_id: item.itemId };
     const reply = await rest.send("GET", "/checkouts/availability", { query });
     const availability = parseReply(reply, availabilitySchema);
@@ -64,7 +64,7 @@ export function createIssueDesk(
   }
 
   /** Returns null if Koha refuses. */
-  async function createCheckout(member: MemberRecord, item: ItemRecord, token: string | null) {
+  async function createCheckout(member: Borrower, item: ItemStatus, token: string | null) {
     const reply = await rest.send("POST", "/checkouts", {
       query: token ? { confirmation: token } : {},
       body: { patron_id: Number(member.memberId), item_id: item.itemId },
