@@ -23,6 +23,11 @@ const SERVICE_IMPORTS = {
   allowTypeImports: true,
   message: "Screens and components reach a service through a hook.",
 };
+const TIME_ZONE_IMPORTS = {
+  regex: "^@date-fns/tz|^@lamplight/contracts",
+  importNamePattern: "^(toLibraryDate$|TZDate|tz)",
+  message: "Hermes cannot reliably resolve an IANA time zone. Use useFormatters() or useToday().",
+};
 const DOMAIN_IMPORTS = {
   regex: "^@lamplight/contracts",
   message: "components/ui/ knows nothing of libraries.",
@@ -83,13 +88,13 @@ export default defineConfig(
     ["server/src/{routes,middleware,controllers,models,catalogue}/**"],
     [CLIENT_IMPORTS, KOHA_IMPORTS]
   ),
-  restrictImports(["client/**"], [SERVER_IMPORTS]),
+  restrictImports(["client/**"], [SERVER_IMPORTS, TIME_ZONE_IMPORTS]),
   restrictImports(
     ["client/app/*/**", "client/src/components/**"],
-    [SERVER_IMPORTS, SERVICE_IMPORTS]
+    [SERVER_IMPORTS, TIME_ZONE_IMPORTS, SERVICE_IMPORTS]
   ),
   restrictImports(
     ["client/src/components/ui/**"],
-    [SERVER_IMPORTS, SERVICE_IMPORTS, DOMAIN_IMPORTS]
+    [SERVER_IMPORTS, TIME_ZONE_IMPORTS, SERVICE_IMPORTS, DOMAIN_IMPORTS]
   )
 );

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { refreshCard, refreshLoans, refreshPhoto } from "@/src/services/account";
 import { useCachedCard } from "./useCachedCard";
 import { useIsStale } from "./useIsStale";
@@ -8,7 +9,9 @@ import { useSession } from "./useSession";
 export function useCard() {
   const { userId } = useSession().user;
   const cachedCard = useCachedCard();
-  const read = useRead(["card"], () => refreshCard(userId));
+  // The first request evaluates the Firebase SDK, which must not delay the barcode.
+  const hasRendered = useDeferredValue(true, false);
+  const read = useRead(hasRendered ? ["card"] : null, () => refreshCard(userId));
   const isStale = useIsStale(cachedCard.savedAt, read);
   const { data: member, error, refresh, isRefreshing } = read;
 

@@ -1,19 +1,19 @@
-import { formatMoney, toLibraryDate } from "@lamplight/contracts";
+import { formatMoney } from "@lamplight/contracts";
 import { useMemo } from "react";
-import { formatDate, formatDateTime, formatTime } from "@/src/utils/dates";
+import { formatDate, formatDateTime, formatTime, toLibraryDate } from "@/src/utils/dates";
 import { useLibraryProfile } from "./useSession";
 
 /** Formatting functions bound to the library's currency and time zone. */
 export function useFormatters() {
-  const { currency, timeZone } = useLibraryProfile();
+  const { currency, utcOffsets } = useLibraryProfile();
   return useMemo(
     () => ({
       formatDate,
-      toLibraryDate: (timestamp: string) => toLibraryDate(new Date(timestamp), timeZone),
-      formatTime: (timestamp: string) => formatTime(timestamp, timeZone),
-      formatDateTime: (timestamp: string) => formatDateTime(timestamp, timeZone),
+      toLibraryDate: (timestamp: string) => toLibraryDate(timestamp, utcOffsets),
+      formatTime: (timestamp: string) => formatTime(timestamp, utcOffsets),
+      formatDateTime: (timestamp: string) => formatDateTime(timestamp, utcOffsets),
       formatMoney: (minorAmount: number) => formatMoney(minorAmount, currency),
     }),
-    [currency, timeZone]
+    [currency, utcOffsets]
   );
 }

@@ -1,4 +1,4 @@
-import { toLibraryDate } from "@lamplight/contracts";
+import { toLibraryDate } from "@/src/utils/dates";
 import { useClock } from "./useClock";
 import { useLibraryProfile } from "./useSession";
 
@@ -6,6 +6,6 @@ const CHECK_INTERVAL_MS = 30_000;
 
 /** Today's date in the library's time zone, as YYYY-MM-DD. It changes at the library's midnight. */
 export function useToday(): string {
-  const { timeZone } = useLibraryProfile();
-  return useClock((now) => toLibraryDate(now, timeZone), CHECK_INTERVAL_MS);
+  const { utcOffsets } = useLibraryProfile();
+  return useClock((now) => toLibraryDate(now.toISOString(), utcOffsets), CHECK_INTERVAL_MS);
 }

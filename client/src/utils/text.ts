@@ -1,3 +1,5 @@
+import { formatNumber } from "./number";
+
 const FIRST_LETTER_WITH_MARKS = /\p{L}\p{M}*/u;
 
 /** Returns the first letters of the first and last words of `name`, with their vowel signs. */
@@ -9,5 +11,5 @@ export function getInitials(name: string): string {
 
 /** Returns "1 book" or "1,200 books". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString("en-IN")} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }

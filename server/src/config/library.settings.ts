@@ -1,4 +1,4 @@
-import { BARCODE_SYMBOLOGIES, type LibraryProfile } from "@lamplight/contracts";
+import { BARCODE_SYMBOLOGIES } from "@lamplight/contracts";
 import { z } from "zod";
 
 function isTimeZone(timeZone: string): boolean {
@@ -27,14 +27,3 @@ export const librarySettingsSchema = z.object({
     .pipe(z.enum(BARCODE_SYMBOLOGIES, `must be one of ${BARCODE_SYMBOLOGIES.join(", ")}`))
     .default("code128"),
 });
-
-export function getLibraryProfile(
-  settings: z.output<typeof librarySettingsSchema>
-): LibraryProfile {
-  return {
-    collegeName: settings.COLLEGE_NAME,
-    timeZone: settings.LIBRARY_TIME_ZONE,
-    currency: settings.LIBRARY_CURRENCY,
-    barcodeSymbology: settings.CARD_SYMBOLOGY,
-  };
-}

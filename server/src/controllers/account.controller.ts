@@ -1,7 +1,7 @@
 import { isMemberRole, isStaffRole, type ParsedRequest } from "@lamplight/contracts";
-import { getLibraryProfile } from "../config/library.settings";
 import type { MemberRecord } from "../connectors/library-system/members";
 import { isSameIdentifier } from "../domain/identifier";
+import { getLibraryProfile } from "../domain/library-profile";
 import { requireMemberByCard, toMember } from "../domain/member";
 import { buildStatement } from "../domain/statement";
 import type { SessionContext } from "../middleware/context";
@@ -33,7 +33,7 @@ export async function getMember({ card }: ParsedRequest<"getMember">, context: S
     mobile: record.mobiles[0] ?? null,
     email: record.email,
     photoVersion: await findPhotoVersion(context, record.memberId),
-    library: getLibraryProfile(context.settings),
+    library: getLibraryProfile(context),
   };
 }
 

@@ -6,9 +6,9 @@ import {
   type ParsedRequest,
 } from "@lamplight/contracts";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
-import { getLibraryProfile } from "../config/library.settings";
 import type { MemberRecord } from "../connectors/library-system/members";
 import { isSameIdentifier } from "../domain/identifier";
+import { getLibraryProfile } from "../domain/library-profile";
 import { isSuspendedStaff, toMember } from "../domain/member";
 import type { CallContext, SessionContext } from "../middleware/context";
 import {
@@ -68,7 +68,7 @@ async function startSession(
 ): Promise<CallableResponse<"signIn">> {
   const { memberId, role, name, username, cardNumber } = record;
   const user = { userId: memberId, role, name };
-  const library = getLibraryProfile(services.settings);
+  const library = getLibraryProfile(services);
 
   if (isStaffRole(role)) {
     await saveStaffUser(services, memberId, { username, name, role });

@@ -9,7 +9,7 @@ import type { Session } from "@/src/stores/session-store";
 
 export const LIBRARY: LibraryProfile = {
   collegeName: "Kaveri Valley College",
-  timeZone: "Asia/Kolkata",
+  utcOffsets: [{ startsAt: "1970-01-01T00:00:00.000Z", minutes: 330 }],
   currency: "INR",
   barcodeSymbology: "code128",
 };

@@ -6,7 +6,7 @@ import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
 
 /** The average width in px that a labelled tab needs at the default text size. */
-const LABELLED_TAB_WIDTH = 53;
+const LABELLED_TAB_WIDTH = 58;
 const MAX_TAB_COUNT_WITH_GUTTER = 4;
 
 interface TabButtonProps {
@@ -48,6 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   // While a route without a button is open, the tab that led to it stays marked.
   const activeKey = state.history.findLast(({ key }) => tabs.some((tab) => tab.key === key))?.key;
+  // On a narrow phone only the active tab keeps its label. With enlarged text, none does.
   const hasLabels = tabs.length * LABELLED_TAB_WIDTH * fontScale <= width;
 
   function openTab({ key, name, params }: (typeof tabs)[number]) {
@@ -73,7 +74,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             name={tab.name}
             appearance={tab.appearance}
             isActive={tab.key === activeKey}
-            hasLabel={hasLabels}
+            hasLabel={hasLabels || (tab.key === activeKey && fontScale <= 1)}
             onPress={() => openTab(tab)}
           />
         ))}
