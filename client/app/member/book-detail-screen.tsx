@@ -32,7 +32,7 @@ function BookContent({ read }: { read: BookRead }) {
 
   return (
     <>
-      <BookSummary book={book} />
+      <BookSummary book={book} showsAvailability={!error} />
       {/* After a failed refresh the call number is still right, but the copies may not be. */}
       {error ? (
         <ErrorNotice error={error} isRetrying={isRefreshing} onRetry={refresh} />

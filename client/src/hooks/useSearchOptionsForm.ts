@@ -9,6 +9,8 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 import type { SearchOptions } from "@/src/utils/search-criteria";
 
+const TEXT_FILTER_NAMES = ["author", "subject", "yearFrom", "yearTo"] as const;
+
 /** Anything but four digits becomes NaN, which searchFiltersSchema refuses with its own message. */
 function parseYear(text: string): number | undefined {
   const trimmedText = text.trim();
@@ -54,5 +56,6 @@ export function useSearchOptionsForm({ filters, sort, pageSize }: SearchOptions)
   });
   const clearFilters = () =>
     reset({ ...getValues(), filters: toFilterValues({}) }, { keepDefaultValues: true });
-  return { control, handleSubmit, clearFilters, isDirty: formState.isDirty };
+  const hasTypedText = TEXT_FILTER_NAMES.some((name) => formState.dirtyFields.filters?.[name]);
+  return { control, handleSubmit, clearFilters, hasTypedText };
 }

@@ -5,6 +5,7 @@ import { Card } from "../ui/card";
 import { Fact } from "../ui/fact";
 import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
+import { AvailabilityBadge } from "./availability-badge";
 
 function AuthorLink({ author }: { author: string }) {
   const navigation = useNavigation();
@@ -41,7 +42,12 @@ function CallNumber({ callNumber, location }: { callNumber: string; location?: s
   );
 }
 
-export function BookSummary({ book }: { book: Biblio }) {
+interface BookSummaryProps {
+  book: Biblio;
+  showsAvailability: boolean;
+}
+
+export function BookSummary({ book, showsAvailability }: BookSummaryProps) {
   const { callNumber } = book;
   const shelvedCopy = book.items.find((item) => item.callNumber === callNumber);
   const facts = {
@@ -67,6 +73,7 @@ export function BookSummary({ book }: { book: Biblio }) {
         ) : null}
         {book.author ? <AuthorLink author={book.author} /> : null}
       </View>
+      {showsAvailability && <AvailabilityBadge availability={book} />}
       {callNumber ? <CallNumber callNumber={callNumber} location={shelvedCopy?.location} /> : null}
       {knownFacts.length > 0 && (
         <View className="flex-row flex-wrap gap-x-6 gap-y-2">

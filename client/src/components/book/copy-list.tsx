@@ -1,13 +1,12 @@
 import type { Biblio, BiblioItem } from "@lamplight/contracts";
-import { Fragment, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { useToday } from "@/src/hooks/useToday";
 import { describeDueDate, getCopyStatus, summarizeCopyStatuses } from "@/src/utils/copy-status";
 import { Badge } from "../ui/badge";
 import { Button } from "../ui/button";
-import { Card } from "../ui/card";
-import { Divider } from "../ui/divider";
 import { Notice } from "../ui/notice";
+import { RowCard } from "../ui/row-card";
 import { SectionHeading } from "../ui/section-heading";
 import { Text } from "../ui/text";
 
@@ -63,25 +62,19 @@ export function CopyList({ book }: { book: Biblio }) {
           {summarizeCopyStatuses(items)}
         </Text>
       </View>
-      <Card padded={false}>
-        {shownItems.map((item, index) => (
-          <Fragment key={item.itemId}>
-            {index > 0 && <Divider />}
-            <CopyRow item={item} bookCallNumber={callNumber} today={today} />
-          </Fragment>
+      <RowCard>
+        {shownItems.map((item) => (
+          <CopyRow key={item.itemId} item={item} bookCallNumber={callNumber} today={today} />
         ))}
         {shownItems.length < items.length && (
-          <>
-            <Divider />
-            <Button
-              variant="text"
-              icon="chevron-down"
-              label={`Show all ${items.length} copies`}
-              onPress={() => setIsExpanded(true)}
-            />
-          </>
+          <Button
+            variant="text"
+            icon="chevron-down"
+            label={`Show all ${items.length} copies`}
+            onPress={() => setIsExpanded(true)}
+          />
         )}
-      </Card>
+      </RowCard>
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { Chip } from "../ui/chip";
+import { Icon } from "../ui/icon";
+import { ListRow } from "../ui/list-row";
+import { RowCard } from "../ui/row-card";
 import { SectionHeading } from "../ui/section-heading";
 
 interface SearchLinksProps {
@@ -9,23 +11,23 @@ interface SearchLinksProps {
   values: string[];
 }
 
-/** Chips that each start a search, with their text as the named filter. */
+/** Each row searches with its text as the named filter. A chip would cut a long heading short. */
 export function SearchLinks({ title, filterName, values }: SearchLinksProps) {
   const navigation = useNavigation();
   if (values.length === 0) return null;
   return (
-    <View>
+    <View className="gap-2">
       <SectionHeading title={title} />
-      <View className="flex-row flex-wrap gap-x-2">
+      <RowCard>
         {values.map((value) => (
-          <Chip
+          <ListRow
             key={value}
-            icon="search"
-            label={value}
+            leading={<Icon name="search" color="brand" />}
+            title={value}
             onPress={() => navigation.navigate("Search", { [filterName]: value })}
           />
         ))}
-      </View>
+      </RowCard>
     </View>
   );
 }

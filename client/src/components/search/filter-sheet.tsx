@@ -33,7 +33,7 @@ function LabelledGroup({ label, children }: { label: string; children: ReactNode
 }
 
 export function FilterSheet({ options, itemTypes, onApply, onClose }: FilterSheetProps) {
-  const { control, handleSubmit, clearFilters, isDirty } = useSearchOptionsForm(options);
+  const { control, handleSubmit, clearFilters, hasTypedText } = useSearchOptionsForm(options);
   const availableOnly = useController({ control, name: "filters.availableOnly" }).field;
   const itemType = useController({ control, name: "filters.itemType" }).field;
   const sort = useController({ control, name: "sort" }).field;
@@ -48,7 +48,7 @@ export function FilterSheet({ options, itemTypes, onApply, onClose }: FilterShee
   return (
     <FormSheet
       title="Filters"
-      isDirty={isDirty}
+      isDirty={hasTypedText}
       busy={false}
       error={undefined}
       onClose={onClose}
@@ -97,16 +97,6 @@ export function FilterSheet({ options, itemTypes, onApply, onClose }: FilterShee
           className="flex-1"
         />
       </View>
-      {itemTypes.length > 0 && (
-        <LabelledGroup label="Item type">
-          <ChipGroup
-            label="Item type"
-            options={[{ value: "", label: "Any" }, ...itemTypeOptions]}
-            value={itemType.value}
-            onChange={itemType.onChange}
-          />
-        </LabelledGroup>
-      )}
       <LabelledGroup label="Sort by">
         <SegmentedToggle
           label="Sort by"
@@ -123,6 +113,16 @@ export function FilterSheet({ options, itemTypes, onApply, onClose }: FilterShee
           onChange={pageSize.onChange}
         />
       </LabelledGroup>
+      {itemTypes.length > 0 && (
+        <LabelledGroup label="Item type">
+          <ChipGroup
+            label="Item type"
+            options={[{ value: "", label: "Any" }, ...itemTypeOptions]}
+            value={itemType.value}
+            onChange={itemType.onChange}
+          />
+        </LabelledGroup>
+      )}
     </FormSheet>
   );
 }

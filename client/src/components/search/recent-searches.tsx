@@ -1,13 +1,11 @@
-import { Fragment } from "react";
 import { View } from "react-native";
 import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { useRecentSearches } from "@/src/hooks/useRecentSearches";
 import { Button } from "../ui/button";
-import { Card } from "../ui/card";
-import { Divider } from "../ui/divider";
 import { EmptyState } from "../ui/empty-state";
 import { Icon } from "../ui/icon";
 import { ListRow } from "../ui/list-row";
+import { RowCard } from "../ui/row-card";
 import { SectionHeading } from "../ui/section-heading";
 
 export function RecentSearches({ onSelect }: { onSelect(query: string): void }) {
@@ -36,19 +34,17 @@ export function RecentSearches({ onSelect }: { onSelect(query: string): void }) 
           />
         }
       />
-      <Card padded={false}>
-        {queries.map((query, index) => (
-          <Fragment key={query}>
-            {index > 0 && <Divider />}
-            <ListRow
-              title={query}
-              leading={<Icon name="time-outline" color="inkSoft" />}
-              disabled={!isOnline}
-              onPress={() => onSelect(query)}
-            />
-          </Fragment>
+      <RowCard>
+        {queries.map((query) => (
+          <ListRow
+            key={query}
+            title={query}
+            leading={<Icon name="time-outline" color="inkSoft" />}
+            disabled={!isOnline}
+            onPress={() => onSelect(query)}
+          />
         ))}
-      </Card>
+      </RowCard>
     </View>
   );
 }

@@ -14,7 +14,7 @@ interface ResultRowProps {
 export function ResultRow({ result, onPress }: ResultRowProps) {
   const isOnline = useIsOnline();
   const publication = [result.year, result.edition].filter(Boolean).join(" · ");
-  const details = [result.originalTitle, result.author, publication].filter(Boolean);
+  const details = [result.originalTitle, result.author].filter(Boolean);
 
   return (
     <Card
@@ -34,8 +34,15 @@ export function ResultRow({ result, onPress }: ResultRowProps) {
             </Text>
           ))}
         </View>
-        {/* Offline, the count cannot be kept current. */}
-        {isOnline && <AvailabilityBadge availability={result} />}
+        <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+          {/* Offline, the count cannot be kept current. */}
+          {isOnline && <AvailabilityBadge availability={result} />}
+          {publication ? (
+            <Text variant="detail" color="inkSoft" numberOfLines={1} className="shrink">
+              {publication}
+            </Text>
+          ) : null}
+        </View>
       </View>
       {isOnline && <Icon name="chevron-forward" size={18} color="inkSoft" />}
     </Card>

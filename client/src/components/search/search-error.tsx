@@ -33,6 +33,7 @@ export function SearchError({ error, isRetrying, onRetry }: SearchErrorProps) {
         label="Retry"
         busy={isRetrying}
         onPress={onRetry}
+        className="px-6"
       />
     </EmptyState>
   );
