@@ -2,6 +2,7 @@ import { expireSearchCache, HARVEST_TIMEOUT_MS, harvestCatalogue } from "../supp
 import { isRealKoha } from "../support/fixtures";
 import { expectAccessible } from "./support/accessibility";
 import { getVisibleText, openTab } from "./support/actions";
+import { pressButton } from "./support/forms";
 import { openSearch } from "./support/search";
 import { expect, test } from "./support/test";
 
@@ -26,14 +27,14 @@ test('acceptance check 4: "network" with available only and page size 20 shows a
   await backend.fixtures.createLoan({ member: borrower, item });
   // The list mounts only the rows near the viewport, which is made tall enough for all of them.
   await page.setViewportSize({ width: 412, height: 5000 });
-  const { field, results, pressButton } = await openSearch(page, backend);
+  const { field, results } = await openSearch(page, backend);
   await field.fill("network");
   await expect(results.filter({ hasText: "0 of 1 available" }).first()).toBeVisible();
 
-  await pressButton("Filters");
+  await pressButton(page, "Filters");
   await page.getByRole("switch", { name: "Available only" }).click();
   await page.getByRole("radio", { name: "20" }).click();
-  await pressButton("Show results");
+  await pressButton(page, "Show results");
 
   await expect(results).toHaveText(Array(20).fill(/[1-9]\d* of \d+ available/));
   await expect(results.filter({ hasText: /\D0 of \d+ available/ })).toHaveCount(0);
@@ -46,7 +47,7 @@ test.describe("on a catalogue of the test's own titles", () => {
     await backend.fixtures.createTitle(NETWORKS);
     await backend.fixtures.createTitle({ title: "Modems", subjects: NETWORKS.subjects });
     await harvestCatalogue(backend);
-    const { field, results, pressButton } = await openSearch(page, backend);
+    const { field, results } = await openSearch(page, backend);
 
     await field.pressSequentially("tanenbaum netw");
     await expect(results).toHaveCount(1);
@@ -54,7 +55,7 @@ test.describe("on a catalogue of the test's own titles", () => {
     await results.click();
     await expect(getVisibleText(page, "004.6 TAN")).toBeVisible();
     await expectAccessible(page);
-    await pressButton("Data transmission");
+    await pressButton(page, "Data transmission");
 
     await expect(field).toHaveValue("");
     await expect(results).toHaveCount(2);
@@ -69,9 +70,9 @@ test.describe("on a catalogue of the test's own titles", () => {
     for (let year = 1960; year < 2000; year++)
       items.push(await backend.fixtures.createItem({ title: `Atlas ${year}`, year }));
     await harvestCatalogue(backend);
-    const { field, results, pressButton } = await openSearch(page, backend);
+    const { field, results } = await openSearch(page, backend);
     await field.fill("atlas");
-    await pressButton("Next page");
+    await pressButton(page, "Next page");
     await expect(results.filter({ hasText: "Atlas 1979" })).toBeInViewport();
     await getVisibleText(page, "Page 2 of 2").scrollIntoViewIfNeeded();
     const row = results.filter({ hasText: "Atlas 1961" });
@@ -80,7 +81,7 @@ test.describe("on a catalogue of the test's own titles", () => {
     await backend.fixtures.createLoan({ member: borrower, item: items[1] });
     expireSearchCache(backend);
 
-    await pressButton("Back");
+    await pressButton(page, "Back");
 
     await expect(row).toContainText("0 of 1 available · Due");
     await expect(row).toBeInViewport();
@@ -88,19 +89,19 @@ test.describe("on a catalogue of the test's own titles", () => {
 
   test("the page size and recent searches survive a restart", async ({ page, backend }) => {
     await harvestCatalogue(backend);
-    const { field, pressButton } = await openSearch(page, backend);
+    const { field } = await openSearch(page, backend);
     await field.fill("optics");
     await field.press("Enter");
-    await pressButton("Filters");
+    await pressButton(page, "Filters");
     await page.getByRole("radio", { name: "50" }).click();
     await expectAccessible(page);
-    await pressButton("Show results");
+    await pressButton(page, "Show results");
 
     await page.reload();
     await openTab(page, "Search");
 
     await expect(page.getByRole("button", { name: "optics" })).toBeVisible();
-    await pressButton("Filters");
+    await pressButton(page, "Filters");
     await expect(page.getByRole("radio", { name: "50" })).toBeChecked();
   });
 

@@ -72,19 +72,25 @@ export function createLiveIndexProvider(dependencies: CatalogueDependencies) {
     index.heldItemIds = new Set(heldItemIds);
   }
 
+  async function applyChanges(index: LiveIndex): Promise<void> {
+    const updates = [applyCopyChanges(index), applyHolds(index)];
+    // Both must end before a failure is thrown, or the other would outlive the reply.
+    await Promise.allSettled(updates);
+    await Promise.all(updates);
+  }
+
   async function refreshIndex(): Promise<LiveIndex> {
     const { snapshot } = await getCatalogueState(dependencies);
     let index =
       loadedIndex && loadedIndex.snapshot.file.fileId === snapshot?.file.fileId
         ? loadedIndex
         : await loadSnapshot(snapshot);
-    await applyCopyChanges(index);
+    await applyChanges(index);
     // A stock-take touches copies without altering them, so the sync moves only the cursor.
     if (index.hasStaleCopies && snapshot && snapshot.cursorMs > index.cursor.getTime()) {
       index = await loadSnapshot(snapshot);
-      await applyCopyChanges(index);
+      await applyChanges(index);
     }
-    await applyHolds(index);
     return index;
   }
 

@@ -9,6 +9,5 @@ export async function openSearch(page: Page, backend: TestBackend) {
   return {
     field: page.getByRole("searchbox", { name: "Search the catalogue" }),
     results: page.getByTestId("search-result"),
-    pressButton: (name: string | RegExp) => page.getByRole("button", { name, exact: true }).click(),
   };
 }
