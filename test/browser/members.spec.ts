@@ -9,6 +9,7 @@ import { createJpeg } from "../support/photo";
 import { submitSuggestions } from "../support/suggestions";
 import { expectAccessible } from "./support/accessibility";
 import { getVisibleText, openTab, signIn } from "./support/actions";
+import { fillField, pressButton } from "./support/forms";
 import { expect, test } from "./support/test";
 
 async function openMember(page: Page, cardNumber: string, query = cardNumber): Promise<void> {
@@ -17,10 +18,10 @@ async function openMember(page: Page, cardNumber: string, query = cardNumber): P
 }
 
 async function confirmPayment(page: Page, amount: string): Promise<void> {
-  await page.getByRole("button", { name: "Record payment" }).click();
-  await page.getByRole("textbox", { name: "Amount received" }).fill(amount);
-  await page.getByRole("button", { name: "Continue" }).click();
-  await page.getByRole("button", { name: "Confirm payment" }).click();
+  await pressButton(page, "Record payment");
+  await fillField(page, "Amount received", amount);
+  await pressButton(page, "Continue");
+  await pressButton(page, "Confirm payment");
 }
 
 test.beforeEach(async ({ page, backend }) => {
@@ -52,7 +53,7 @@ test("paying the whole balance leads to No dues", async ({ page, backend }) => {
 
   await expect(page.getByRole("group", { name: "Balance in Koha: ₹0" })).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole("button", { name: "Done" }).click();
+  await pressButton(page, "Done");
   await expect(getVisibleText(page, "No dues")).toBeVisible();
   expect(await backend.fixtures.getBalance(member)).toBe(0);
 });
@@ -65,7 +66,7 @@ test("Retry after a lost reply pays once", async ({ page, backend }) => {
   await openMember(page, member.cardNumber);
 
   await confirmPayment(page, "40.50");
-  await page.getByRole("button", { name: "Retry" }).click();
+  await pressButton(page, "Retry");
 
   await expect(page.getByRole("group", { name: "Balance in Koha: ₹59.50" })).toBeVisible();
   expect(await backend.fixtures.listPayments(member)).toHaveLength(1);
@@ -77,7 +78,7 @@ test("a visit recorded on Member detail joins the member's visits", async ({ pag
   await page.getByRole("radio", { name: "Visits" }).click();
   await expect(getVisibleText(page, "No visits")).toBeVisible();
 
-  await page.getByRole("button", { name: "Record visit" }).click();
+  await pressButton(page, "Record visit");
 
   await expect(page.getByRole("button", { name: "Delete the visit" })).toBeVisible();
 });
@@ -87,17 +88,17 @@ test("a new faculty member sets a PIN at the desk and signs in", async ({
   openSecondPhone,
 }) => {
   const faculty = { role: "faculty", cardNumber: createUniqueCode("F"), username: "", pin: "7391" };
-  await page.getByRole("button", { name: "Add a faculty member" }).click();
-  await page.getByRole("textbox", { name: "Full name" }).fill("R. Kavitha");
-  await page.getByRole("textbox", { name: "Card number" }).fill(faculty.cardNumber);
-  await page.getByRole("textbox", { name: "Mobile number" }).fill(createUniqueMobile());
+  await pressButton(page, "Add a faculty member");
+  await fillField(page, "Full name", "R. Kavitha");
+  await fillField(page, "Card number", faculty.cardNumber);
+  await fillField(page, "Mobile number", createUniqueMobile());
   await expectAccessible(page);
-  await page.getByRole("button", { name: "Add member" }).click();
+  await pressButton(page, "Add member");
 
-  await page.getByRole("button", { name: "Set a new PIN" }).click();
-  await page.getByRole("textbox", { name: "New PIN" }).fill(faculty.pin);
-  await page.getByRole("textbox", { name: "Repeat the PIN" }).fill(faculty.pin);
-  await page.getByRole("button", { name: "Save PIN" }).click();
+  await pressButton(page, "Set a new PIN");
+  await fillField(page, "New PIN", faculty.pin);
+  await fillField(page, "Repeat the PIN", faculty.pin);
+  await pressButton(page, "Save PIN");
   await expect(getVisibleText(page, "New PIN saved")).toBeVisible();
 
   const facultyPage = await openSecondPhone();

@@ -2,12 +2,13 @@ import type { Page } from "@playwright/test";
 import { submitSuggestions } from "../support/suggestions";
 import { expectAccessible } from "./support/accessibility";
 import { getVisibleText, openTab, signIn } from "./support/actions";
+import { fillField, pressButton } from "./support/forms";
 import { expect, test } from "./support/test";
 
 async function sendSuggestion(page: Page, title: string): Promise<void> {
-  await page.getByRole("textbox", { name: "Title" }).fill(title);
-  await page.getByRole("textbox", { name: "Author" }).fill("Premchand");
-  await page.getByRole("button", { name: "Send suggestion" }).click();
+  await fillField(page, "Title", title);
+  await fillField(page, "Author", "Premchand");
+  await pressButton(page, "Send suggestion");
 }
 
 test("acceptance check 10: a sixth pending suggestion is refused with a limit message", async ({
@@ -33,10 +34,8 @@ test("a pasted DOI link fills in the title and author", async ({ page, backend }
   await signIn(page, await backend.fixtures.createMember({ role: "faculty" }));
   await openTab(page, "Suggest");
 
-  await page
-    .getByRole("textbox", { name: "ISBN or DOI" })
-    .fill("https://doi.org/10.3892/ijo_00000353");
-  await page.getByRole("button", { name: "Look up" }).click();
+  await fillField(page, "ISBN or DOI (optional)", "https://doi.org/10.3892/ijo_00000353");
+  await pressButton(page, "Look up");
 
   await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue(/^Human bladder cancer/);
   await expect(page.getByRole("textbox", { name: "Author" })).toHaveValue("Stravopodis");
@@ -47,9 +46,9 @@ test("a member edits a pending suggestion", async ({ page, backend }) => {
   await openTab(page, "Suggest");
   await sendSuggestion(page, "Godan");
 
-  await page.getByRole("button", { name: "Edit Godan" }).click();
+  await pressButton(page, "Edit Godan");
   await page.getByRole("dialog").getByRole("textbox", { name: "Title" }).fill("गोदान");
-  await page.getByRole("button", { name: "Save changes" }).click();
+  await pressButton(page, "Save changes");
 
   await expect(page.getByRole("button", { name: "Edit गोदान" })).toBeVisible();
 });
@@ -59,8 +58,8 @@ test("a member deletes a pending suggestion", async ({ page, backend }) => {
   await openTab(page, "Suggest");
   await sendSuggestion(page, "Godan");
 
-  await page.getByRole("button", { name: "Delete Godan" }).click();
-  await page.getByRole("button", { name: "Yes, delete" }).click();
+  await pressButton(page, "Delete Godan");
+  await pressButton(page, "Yes, delete");
 
   await expect(getVisibleText(page, "No suggestions yet")).toBeVisible();
   await expect(getVisibleText(page, "0 of 5 pending")).toBeVisible();
@@ -75,10 +74,10 @@ test("an edit of a suggestion that was just accepted names the cause", async ({
   const [id] = await submitSuggestions(student, 1);
   await signIn(page, student);
   await openTab(page, "Suggest");
-  await page.getByRole("button", { name: "Edit Suggestion 1" }).click();
+  await pressButton(page, "Edit Suggestion 1");
 
   await staff.call("setSuggestionStatus", { id, status: "accepted" });
-  await page.getByRole("button", { name: "Save changes" }).click();
+  await pressButton(page, "Save changes");
 
   await expect(page.getByRole("alert")).toContainText("has marked this suggestion accepted");
 });
@@ -100,9 +99,9 @@ test("a member sees the state and note that staff set", async ({
   ]) {
     await page.getByRole("radio", { name: state }).click();
     await page.getByRole("button", { name: "Suggestion 1" }).click();
-    await page.getByRole("textbox", { name: "Note to the member" }).fill(note);
+    await fillField(page, "Note to the member (optional)", note);
     await expectAccessible(page);
-    await page.getByRole("button", { name: action, exact: true }).click();
+    await pressButton(page, action);
     await expect(getVisibleText(page, `No ${state.toLowerCase()} suggestions`)).toBeVisible();
   }
 
@@ -132,7 +131,7 @@ test("the second page continues after suggestions with equal timestamps", async 
   const titles = getVisibleText(page, /^Suggestion \d+$/);
   await expect(titles).toHaveCount(20);
 
-  await page.getByRole("button", { name: "Show more" }).click();
+  await pressButton(page, "Show more");
 
   await expect(getVisibleText(page, "Suggestion 21")).toBeVisible();
   await expect(titles).toHaveCount(21);

@@ -8,11 +8,10 @@ import { EditSuggestionSheet } from "@/src/components/suggestions/edit-suggestio
 import { OwnSuggestionCard } from "@/src/components/suggestions/own-suggestion-card";
 import { SuggestionFields } from "@/src/components/suggestions/suggestion-fields";
 import { Badge } from "@/src/components/ui/badge";
-import { Button } from "@/src/components/ui/button";
 import { Card } from "@/src/components/ui/card";
 import { EmptyState } from "@/src/components/ui/empty-state";
-import { ErrorNotice } from "@/src/components/ui/error-notice";
 import { SectionHeading } from "@/src/components/ui/section-heading";
+import { SubmitButton } from "@/src/components/ui/submit-button";
 import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { useOwnSuggestions } from "@/src/hooks/useOwnSuggestions";
 import { useSuggestionForm } from "@/src/hooks/useSuggestionForm";
@@ -64,9 +63,9 @@ export function SuggestScreen() {
                 trailing={<PendingCountBadge count={suggestions.pendingCount} />}
               />
               <SuggestionFields form={form} />
-              <ErrorNotice error={form.error} />
-              <Button
-                label={form.error?.isRetryable ? "Retry" : "Send suggestion"}
+              <SubmitButton
+                label="Send suggestion"
+                error={form.error}
                 busy={form.isSaving}
                 disabled={!isOnline}
                 onPress={form.submit}

@@ -2,8 +2,8 @@ import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { useSuggestionForm } from "@/src/hooks/useSuggestionForm";
 import type { Suggestion } from "@/src/services/suggestions";
 import { showToast } from "@/src/stores/toast-store";
-import { Button } from "../ui/button";
 import { FormSheet } from "../ui/form-sheet";
+import { SubmitButton } from "../ui/submit-button";
 import { SuggestionFields } from "./suggestion-fields";
 
 interface EditSuggestionSheetProps {
@@ -26,11 +26,11 @@ export function EditSuggestionSheet({ suggestion, onClose }: EditSuggestionSheet
       title="Edit suggestion"
       isDirty={form.isDirty}
       busy={form.isSaving}
-      error={form.error}
       onClose={onClose}
       footer={
-        <Button
+        <SubmitButton
           label="Save changes"
+          error={form.error}
           busy={form.isSaving}
           disabled={!isOnline}
           onPress={form.submit}
