@@ -11,6 +11,7 @@ import { expect, test } from "./support/test";
 const BARCODE = createUniqueCode("B");
 const VIDEO_PATH = path.join(tmpdir(), `lamplight-${BARCODE}.y4m`);
 const IN_VIEW_MS = 5_000;
+const HAVE_ENOUGH_DATA = 4;
 
 test.beforeAll(() => writeBarcodeVideo(BARCODE, VIDEO_PATH));
 test.afterAll(() => rm(VIDEO_PATH));
@@ -62,7 +63,10 @@ test("staff take the member's card photo at the desk", async ({ page, backend })
   await desk.scanCodes(student.cardNumber);
 
   await desk.pressButton("Take photo");
-  await page.getByRole("dialog").getByRole("button", { name: "Take photo" }).click();
+  const sheet = page.getByRole("dialog");
+  // In a browser, expo-camera reports that it is ready before the first frame arrives.
+  await expect(sheet.locator("video")).toHaveJSProperty("readyState", HAVE_ENOUGH_DATA);
+  await sheet.getByRole("button", { name: "Take photo" }).click();
 
   await expect(desk.member.getByRole("img", { name: `Photo of ${student.name}` })).toBeVisible();
   await expect(desk.input).toBeFocused();

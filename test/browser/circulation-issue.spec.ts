@@ -161,7 +161,7 @@ test("a book on loan to this member is renewed only by Renew", async ({ page, ba
   await expect(desk.entries).toHaveText([/Issued/, /Already on loan to this member/]);
   expect(await backend.fixtures.getOpenLoan(book)).toMatchObject({ renewalCount: 0 });
 
-  await desk.pressButton(/^Renew/);
+  await desk.pressButton(`Renew ${book.title}`);
 
   await expect(desk.entries.last()).toContainText("Renewed");
   await expect(desk.entries.last()).toContainText(`Due ${await readDueDate(backend, book)}`);
@@ -176,7 +176,7 @@ test("a dropped reply is Not confirmed, and Retry finds the loan", async ({ page
   await desk.confirmButton.click();
   await expect(desk.entries).toContainText("Not confirmed");
 
-  await desk.pressButton(/^Retry/);
+  await desk.pressButton(`Retry ${book.title}`);
 
   await expect(desk.entries).toContainText(`Due ${await readDueDate(backend, book)}`);
   expect(await backend.fixtures.listLoans(book)).toMatchObject([{ renewalCount: 0 }]);

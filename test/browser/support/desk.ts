@@ -1,6 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import type { TestBackend } from "../../support/backend";
 import { signIn } from "./actions";
+import { pressButton } from "./forms";
 
 export type DeskPage = Awaited<ReturnType<typeof openDesk>>;
 
@@ -20,6 +21,6 @@ export async function openDesk(page: Page, { fixtures }: TestBackend) {
     scanCodes: (...codes: string[]) =>
       page.keyboard.type(codes.map((code) => `${code}\n`).join("")),
     selectMode: (name: "Issue" | "Return") => page.getByRole("radio", { name }).click(),
-    pressButton: (name: string | RegExp) => page.getByRole("button", { name, exact: true }).click(),
+    pressButton: (label: string) => pressButton(page, label),
   };
 }
