@@ -9,6 +9,7 @@ import { monitorConnection } from "@/src/services/connection";
 import { restoreSession } from "@/src/services/session";
 import { loadStorage } from "@/src/services/storage";
 import { logFailure } from "@/src/utils/app-error";
+import { useIsAppActive } from "./useIsAppActive";
 
 const FONTS = { Figtree_400Regular, Figtree_500Medium, Figtree_600SemiBold, ...Ionicons.font };
 
@@ -16,6 +17,7 @@ const FONTS = { Figtree_400Regular, Figtree_500Medium, Figtree_600SemiBold, ...I
 export function useAppStartup(): { isReady: boolean } {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const [isSessionRestored, setIsSessionRestored] = useState(false);
+  const isAppActive = useIsAppActive();
 
   useEffect(() => monitorConnection(), []);
 
@@ -30,8 +32,9 @@ export function useAppStartup(): { isReady: boolean } {
 
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
   useEffect(() => {
-    if (isReady) verifyRestoredSession().catch(logFailure("verifyRestoredSession"));
-  }, [isReady]);
+    if (!isReady || !isAppActive) return;
+    verifyRestoredSession().catch(logFailure("verifyRestoredSession"));
+  }, [isReady, isAppActive]);
 
   return { isReady };
 }

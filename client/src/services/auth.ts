@@ -22,7 +22,7 @@ export function clearAuthUser(): Promise<void> {
   return getDependencies().backend.signOut();
 }
 
-/** Runs in the background at launch. A member's session is verified by the refresh of the card. */
+/** Runs when the app comes to the foreground. A member's screens verify the session by reading. */
 export async function verifyRestoredSession(): Promise<void> {
   const user = getSessionUser();
   if (!user) await clearOrphanedTokens();

@@ -17,11 +17,6 @@ async function playLampSound(): Promise<void> {
   }
 }
 
-/** A page cannot set the brightness, so the requested level is recorded for tests to read. */
-async function recordBrightness(level: "raised" | "normal"): Promise<void> {
-  document.documentElement.dataset.brightness = level;
-}
-
 /** A browser has no native animation driver. react-native-web warns, then animates in JavaScript. */
 function ignoreNativeDriverWarning(): void {
   const logWarning = console.warn;
@@ -34,8 +29,9 @@ const browserDevice: Device = {
   DatePicker: BrowserDatePicker,
   openSettings: async () => alert("Allow the camera in the browser's site settings."),
   playLampSound,
-  raiseBrightness: () => recordBrightness("raised"),
-  restoreBrightness: () => recordBrightness("normal"),
+  // A page cannot set the display's brightness.
+  raiseBrightness: async () => undefined,
+  restoreBrightness: async () => undefined,
 };
 
 /** Stand-ins for the phone-only modules. localStorage replaces the secure store. */

@@ -9,23 +9,16 @@ export interface HeaderProps {
   title: string;
   /** Icon buttons at the right. */
   headerActions?: ReactNode;
-  /** Replaces the Back button's default action. */
-  onBack?(): void;
 }
 
 /** A tab's header has the Settings gear. Any other route's header has Back. */
-export function Header({ title, headerActions, onBack }: HeaderProps) {
+export function Header({ title, headerActions }: HeaderProps) {
   const navigation = useNavigation();
   const isTab = useRoute().name in TABS;
   return (
     <View className="flex-row items-center gap-3 px-4 py-2">
       {!isTab && (
-        <IconButton
-          variant="outlined"
-          icon="arrow-back"
-          label="Back"
-          onPress={onBack ?? navigation.goBack}
-        />
+        <IconButton variant="outlined" icon="arrow-back" label="Back" onPress={navigation.goBack} />
       )}
       <Text
         role="heading"

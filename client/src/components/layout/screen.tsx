@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Header, type HeaderProps } from "./header";
@@ -17,7 +17,6 @@ interface ScreenProps extends HeaderProps {
   /** Enables pull to refresh on a scrollable screen. */
   onRefresh?(): void;
   refreshing?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -29,7 +28,6 @@ export function Screen({
   offlineMessage,
   onRefresh,
   refreshing = false,
-  scrollRef,
   children,
   ...headerProps
 }: ScreenProps) {
@@ -42,7 +40,6 @@ export function Screen({
         {toolbar && <View className="gap-2 px-4 pb-2 pt-1">{toolbar}</View>}
         {scrollable ? (
           <ScrollView
-            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={
               onRefresh && <ThemedRefreshControl refreshing={refreshing} onRefresh={onRefresh} />

@@ -1,4 +1,4 @@
-import { isStaffRole, type AccountRole } from "@lamplight/contracts";
+import { isMemberRole, type AccountRole } from "@lamplight/contracts";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { Button } from "../ui/button";
@@ -15,22 +15,34 @@ function Hint({ children }: { children: string }) {
 /** The ways to get a card or a PIN, for the selected role. */
 export function LoginLinks({ role }: { role: AccountRole }) {
   const navigation = useNavigation();
-  if (isStaffRole(role)) return <Hint>Forgot your PIN? Your Koha administrator resets it.</Hint>;
-
   return (
-    <View className="-mt-2 gap-1">
-      <View className="flex-row flex-wrap justify-center gap-x-4">
-        <Button
-          variant="text"
-          label="Forgot PIN"
-          onPress={() => navigation.navigate("ForgotPin")}
-        />
-        {role === "student" && (
-          <Button variant="text" label="Register" onPress={() => navigation.navigate("Register")} />
-        )}
-      </View>
-      <Hint>Have a card but no PIN? Use Forgot PIN.</Hint>
+    // One height for every role, so that the role toggle does not move when it is pressed.
+    <View className="-mt-2 min-h-[100px] gap-1">
+      {isMemberRole(role) && (
+        <>
+          <View className="flex-row flex-wrap justify-center gap-x-4">
+            <Button
+              variant="text"
+              label="Forgot PIN"
+              onPress={() => navigation.navigate("ForgotPin")}
+            />
+            {role === "student" && (
+              <Button
+                variant="text"
+                label="Register"
+                onPress={() => navigation.navigate("Register")}
+              />
+            )}
+          </View>
+          <Hint>Have a card but no PIN? Use Forgot PIN.</Hint>
+        </>
+      )}
       {role === "faculty" && <Hint>No card yet? Ask the library staff for one.</Hint>}
+      {role === "staff" && (
+        <View className="pt-3">
+          <Hint>Forgot your PIN? Your Koha administrator resets it.</Hint>
+        </View>
+      )}
     </View>
   );
 }

@@ -18,8 +18,8 @@ export function SignInError({ error, onRetry }: { error: AppError; onRetry(): vo
     <Notice
       tone="danger"
       icon="lock-closed"
-      title="Too many attempts"
-      message={`Sign-in is locked. Try again in ${formatCountdown(secondsLeft)}.`}
+      title="Sign-in is locked"
+      message={`Try again in ${formatCountdown(secondsLeft)}.`}
       announcement={error.message}
     />
   );
