@@ -160,6 +160,14 @@ describe("after confirmPinReset", () => {
     expect(refusals.map(({ code }) => code)).toEqual(["SESSION_ENDED", "SESSION_ENDED"]);
   });
 
+  it.skipIf(isRealKoha)("old sessions fail even if Koha's reply is lost", async () => {
+    const { student, confirmation } = await startReset();
+    const session = await backend.signIn(student);
+    standIn?.faults.add({ match: /\d\/password$/, effect: "drop-reply" });
+    await getConfirmationRefusalCode(confirmation);
+    expect((await session.getRefusal("getLoans", {})).code).toBe("SESSION_ENDED");
+  });
+
   it("the lock is cleared", async () => {
     const { student, confirmation } = await startReset();
     for (let count = 0; count < 5; count++) await canSignIn(student, "000000");

@@ -10,6 +10,16 @@ export async function canSetPin(record: MemberRecord, { library }: Services): Pr
   return isMemberRole(record.role) && !(await library.members.hasPermissions(record.memberId));
 }
 
+async function writePin(memberId: string, pin: string, services: Services) {
+  try {
+    return await services.library.members.setPin(memberId, pin);
+  } catch (error) {
+    // Without a reply the PIN may have changed, and no old session may outlive a change.
+    await deleteUserSessions(services, memberId);
+    throw error;
+  }
+}
+
 /** Sets the PIN, ends the member's sessions and clears their lockout. It is safe to repeat. */
 export async function setMemberPin(
   record: MemberRecord,
@@ -20,7 +30,7 @@ export async function setMemberPin(
     const message = "The app cannot set this account's PIN. Ask Koha's administrator to reset it.";
     throw new Refusal("PIN_CHANGE_FORBIDDEN", message);
   }
-  const result = await services.library.members.setPin(record.memberId, pin);
+  const result = await writePin(record.memberId, pin, services);
   if (!result.isSaved) throw new Refusal("PIN_POLICY", result.reason);
 
   await Promise.all([
