@@ -1,5 +1,6 @@
 import type { Application, CallableRequest } from "@lamplight/contracts";
-import { toAppError } from "@/src/utils/app-error";
+import { getSessionUser } from "@/src/stores/session-store";
+import { createAppError, toAppError } from "@/src/utils/app-error";
 import { clearAuthUser, getAuthUser, signInWithToken } from "./auth";
 import { callFunction } from "./call-function";
 
@@ -25,6 +26,8 @@ export async function submitApplication(
   submission: CallableRequest<"submitApplication">
 ): Promise<Application> {
   const { token, application } = await callFunction("submitApplication", submission);
+  // A late reply must not replace the Firebase user of someone who has signed in meanwhile.
+  if (getSessionUser()) throw createAppError("FORBIDDEN");
   await signInWithToken(token);
   return application;
 }
