@@ -13,6 +13,7 @@ const SCHEMA = `
     item_type TEXT COLLATE NOCASE,
     title_keys TEXT NOT NULL,
     subject_keys TEXT NOT NULL,
+    letter_keys TEXT NOT NULL,
     sort_key TEXT NOT NULL,
     title TEXT NOT NULL,
     original_title TEXT,

@@ -18,6 +18,8 @@ const BOOKS: (Partial<TitleRecord> & { title: string })[] = [
   { title: "Martin Eden" },
   { title: "Martin Chuzzlewit" },
   { title: "1984" },
+  { title: "Let us C" },
+  { title: "Chinese country chairs, c. 1780" },
   { title: "Shang hai li lun", originalTitle: "上海理论" },
 ];
 
@@ -30,6 +32,7 @@ saveTitles(
     filingTitle: book.title,
     originalTitle: null,
     otherTitles: [],
+    originalScriptTexts: [],
     author: book.authors?.[0] ?? "",
     authors: [],
     authorVariants: [],
@@ -93,6 +96,10 @@ describe("query reading", () => {
 });
 
 describe("ranking", () => {
+  it("puts a one-letter name above an abbreviation, even with no subject", () => {
+    expect(listTitles("C")[0]).toBe("Let us C");
+  });
+
   it("orders a whole title, then a title word, then a subject", () => {
     expect(listTitles("algorithms")).toEqual([
       "Algorithms",

@@ -10,6 +10,8 @@ import { buildExactKey, listVariantTerms, splitTerms } from "./terms";
 
 // Where a subtitle, a series or a qualifier starts, as in "C (Computer program language)".
 const QUALIFIER_START = new RegExp(`[:;(]|${SUBJECT_SEPARATOR}`);
+// The C of "Let us C", but not of "John C. Calhoun" or "C++".
+const ONE_LETTER_NAME = /(?<=^|[ /("'])[a-z](?=$|[ /)"':;,])/gi;
 const CHECKSUM_BYTE_COUNT = 6;
 
 function removeQualifier(text: string): string {
@@ -44,13 +46,14 @@ function insertTitle(database: Database, record: TitleRecord, checksum: number):
   const titles = record.originalTitle ? [record.title, record.originalTitle] : [record.title];
   database.exec({
     sql: `INSERT INTO titles VALUES (:biblioId, :year, :itemType, :titleKeys, :subjectKeys,
-            :sortKey, :title, :originalTitle, :author, :edition, :checksum)`,
+            :letterKeys, :sortKey, :title, :originalTitle, :author, :edition, :checksum)`,
     bind: {
       ":biblioId": record.biblioId,
       ":year": record.year,
       ":itemType": record.itemType,
       ":titleKeys": joinExactKeys([...titles, record.mainTitle, ...titles.map(removeQualifier)]),
       ":subjectKeys": joinExactKeys(record.subjects.map(removeQualifier)),
+      ":letterKeys": joinExactKeys(record.title.match(ONE_LETTER_NAME) ?? []),
       ":sortKey": splitTerms(record.filingTitle).join(" "),
       ":title": record.title,
       ":originalTitle": record.originalTitle,
@@ -65,7 +68,7 @@ function insertTitle(database: Database, record: TitleRecord, checksum: number):
     bind: [
       record.biblioId,
       listTerms(titles).join(" "),
-      joinDistinctTerms(record.otherTitles),
+      joinDistinctTerms([...record.otherTitles, ...record.originalScriptTexts]),
       joinDistinctTerms([...record.authors, ...record.authorVariants]),
       joinDistinctTerms(record.subjects),
       joinDistinctTerms([...record.isbns, ...record.otherIsbns].flatMap(listIsbnForms)),

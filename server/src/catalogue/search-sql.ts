@@ -25,6 +25,7 @@ const RELEVANCE_ORDER = `
   + 4 * ${buildMatchTest(":titleWords")}
   + 3 * (instr(subject_keys, :exactKey) > 0)
   + 2 * ${buildMatchTest(":titlePrefix")}
+  + 1 * (instr(letter_keys, :exactKey) > 0)
   + 1 * ${buildMatchTest(":titlePhrase")} DESC,
   bm25(title_terms, 10, 3, 6, 2, 1)`;
 // Each order ends with the id, so that pages never overlap.

@@ -1,6 +1,6 @@
 import { Marc, type Field } from "marcjs";
 
-const LINKED_FIELD_TAG = "880";
+export const LINKED_FIELD_TAG = "880";
 
 /** Returns the values of the subfields whose code is one of the characters of `codes`. */
 export function getSubfields(field: Field | undefined, codes: string): string[] {

@@ -42,6 +42,10 @@ describe("readTitleRecord", () => {
     expect(record.originalTitle).toBe("धर्मपद");
   });
 
+  it("keeps the text of an 880 field that has no link", () => {
+    expect(readFields(buildField("880", [["a", "धर्मपद"]])).originalScriptTexts).toEqual(["धर्मपद"]);
+  });
+
   it("names the first added author when there is no main one", () => {
     const field = buildField("700", [
       ["a", "Bonavero, Piero,"],

@@ -1,6 +1,12 @@
 import type { Field } from "marcjs";
 import { SUBJECT_SEPARATOR, type TitleRecord } from "../library-system/catalogue";
-import { getSubfields, listSubfields, parseMarcFields, type MarcFields } from "./marc-fields";
+import {
+  getSubfields,
+  LINKED_FIELD_TAG,
+  listSubfields,
+  parseMarcFields,
+  type MarcFields,
+} from "./marc-fields";
 import { readYear } from "./marc-year";
 import { joinTitleParts, trimCataloguingPunctuation } from "./titles";
 
@@ -92,6 +98,7 @@ export function readTitleRecord(marcInJson: object): TitleRecord {
     biblioId,
     ...readTitles(fields),
     ...readAuthors(fields),
+    originalScriptTexts: listSubfields(getFields(LINKED_FIELD_TAG), "abt"),
     year: readYear(fields),
     edition: readText(getFields("250")[0], "a") || null,
     publisher: trimCataloguingPunctuation(publisher) || null,

@@ -7,6 +7,8 @@ export interface TitleRecord extends TitleSummary {
   filingTitle: string;
   /** Uniform, variant and series titles. */
   otherTitles: string[];
+  /** Every part of the record that is also given in its own script. */
+  originalScriptTexts: string[];
   /** Every named person or body, `author` first. */
   authors: string[];
   /** Names as the title page gives them, and in their own script. */
