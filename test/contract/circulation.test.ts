@@ -143,11 +143,14 @@ describe("checkIn", () => {
     expect(getStandIn().requests.count("SIP2 login")).toBe(0);
   });
 
-  it.skipIf(isRealKoha)("replaces a connection that is open but silent", async () => {
+  it.skipIf(isRealKoha)("replaces an idle connection that is open but silent", async () => {
     await checkIn(await createPartiesWithLoan());
     getStandIn().faults.add({ match: "SIP2 status", effect: "hang" });
+    getStandIn().requests.clear();
+    backend.clock.advance({ minutes: 1 });
 
     expect(await checkIn(await createPartiesWithLoan())).toHaveProperty("result");
+    expect(getStandIn().requests.count("SIP2 login")).toBe(1);
   });
 });
 

@@ -9,14 +9,15 @@ import { createReturnDesk } from "./returns";
 
 export function createCirculationDesk(
   rest: RestClient,
-  { settings }: ConnectorDependencies
+  dependencies: ConnectorDependencies
 ): CirculationDesk {
+  const { settings } = dependencies;
   const loans = createLoanReader(rest, settings.LIBRARY_TIME_ZONE);
   return {
     ...loans,
     ...createDeskLookups(rest),
     ...createIssueDesk(rest, loans, settings),
     ...createRenewalDesk(rest, settings.LIBRARY_TIME_ZONE),
-    ...createReturnDesk(rest, settings),
+    ...createReturnDesk(rest, dependencies),
   };
 }

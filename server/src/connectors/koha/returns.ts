@@ -1,6 +1,6 @@
 import { toMinorUnits } from "@lamplight/contracts";
 import { z } from "zod";
-import type { Settings } from "../../config/settings";
+import type { ConnectorDependencies } from "../dependencies";
 import { NOT_ON_LOAN, type CirculationDesk } from "../library-system/circulation";
 import type { RestClient } from "./rest-client";
 import { createSip2Client } from "./sip2/client";
@@ -36,9 +36,9 @@ function getHoldMember({ alertType, holdCard, holdName }: CheckInReply) {
 /** Koha 24.05 has no REST check-in, so the write goes through SIP2. */
 export function createReturnDesk(
   rest: RestClient,
-  settings: Settings
+  { settings, clock }: ConnectorDependencies
 ): Pick<CirculationDesk, "checkIn" | "getReturnFine" | "findItemHold"> {
-  const sip2 = createSip2Client(settings);
+  const sip2 = createSip2Client(settings, clock);
 
   function getTransferTarget(libraryId: string | null): string | null {
     const isOwnBranch = libraryId?.toUpperCase() === settings.KOHA_LIBRARY_ID.toUpperCase();

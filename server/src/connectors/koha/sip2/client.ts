@@ -1,3 +1,4 @@
+import type { Clock } from "../../../clock";
 import type { Settings } from "../../../config/settings";
 import { WriteNotSentError } from "../../library-system/circulation";
 import { LibraryUnavailableError } from "../../library-system/errors";
@@ -13,6 +14,8 @@ import {
 } from "./messages";
 
 const LIVENESS_TIMEOUT_MS = 1_000;
+// After this long, a firewall may have dropped an idle connection without closing it.
+const LIVENESS_CHECK_AFTER_MS = 30_000;
 
 export type Sip2Settings = Pick<
   Settings,
@@ -74,19 +77,24 @@ export async function readSip2ServerTime(settings: Sip2Settings): Promise<Date> 
 }
 
 /** Keeps one logged-in connection between check-ins. Concurrent check-ins each open their own. */
-export function createSip2Client(settings: Sip2Settings): Sip2Client {
+export function createSip2Client(settings: Sip2Settings, clock: Clock): Sip2Client {
   let idleConnection: Sip2Connection | undefined;
+  let idleSinceMs = 0;
 
   async function acquireConnection(): Promise<Sip2Connection> {
     const connection = idleConnection;
     idleConnection = undefined;
+    if (!connection?.isOpen()) return logIn(settings);
+
     // A check-in on a dead connection looks like a lost reply, so a status request goes first.
-    return connection && (await isAlive(connection)) ? connection : logIn(settings);
+    const isRecentlyUsed = clock.now().getTime() - idleSinceMs < LIVENESS_CHECK_AFTER_MS;
+    return isRecentlyUsed || (await isAlive(connection)) ? connection : logIn(settings);
   }
 
   function releaseConnection(connection: Sip2Connection): void {
     idleConnection?.close();
     idleConnection = connection;
+    idleSinceMs = clock.now().getTime();
   }
 
   return {

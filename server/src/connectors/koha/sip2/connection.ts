@@ -10,6 +10,7 @@ const IDLE_TIMEOUT_MS = 5 * 60_000;
 export interface Sip2Connection {
   /** Sends one request and returns its reply. SIP2 allows one request at a time. */
   exchange(request: string, timeoutMs: number): Promise<string>;
+  isOpen(): boolean;
   close(): void;
 }
 
@@ -56,6 +57,7 @@ export function openSip2Connection(url: URL): Sip2Connection {
         pendingReply = undefined;
       }
     },
+    isOpen: () => socket.readyState === "open",
     close: () => void socket.destroy(),
   };
 }
