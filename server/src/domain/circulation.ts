@@ -6,6 +6,7 @@ import {
 } from "../connectors/library-system/circulation";
 import { Refusal } from "../refusal";
 import type { Services } from "../services";
+import { createMemberNotFoundRefusal } from "./member";
 
 export function createRefusal({ code, message }: CirculationRefusal): Refusal {
   return new Refusal(code, message);
@@ -34,9 +35,7 @@ export async function requireMemberAndItem(
     library.circulation.findBorrower(card),
     library.circulation.findItemStatus(barcode),
   ]);
-  if (!member) {
-    throw new Refusal("MEMBER_NOT_FOUND", `No member has the card ${card}.`, { field: "card" });
-  }
+  if (!member) throw createMemberNotFoundRefusal(card);
   if (!item) throw createItemNotFoundRefusal(barcode);
   return { member, item };
 }

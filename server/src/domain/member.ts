@@ -34,8 +34,12 @@ export function isSuspendedStaff(record: MemberRecord, calendar: Calendar): bool
   return isStaffRole(record.role) && getStatus(record, calendar) !== "active";
 }
 
+export function createMemberNotFoundRefusal(card: string): Refusal {
+  return new Refusal("MEMBER_NOT_FOUND", `No member has the card ${card}.`, { field: "card" });
+}
+
 export async function requireMemberByCard(card: string, services: Services): Promise<MemberRecord> {
   const record = await services.library.members.findByCard(card);
   if (record) return record;
-  throw new Refusal("MEMBER_NOT_FOUND", `No member has the card ${card}.`, { field: "card" });
+  throw createMemberNotFoundRefusal(card);
 }

@@ -4,7 +4,6 @@ import { WriteNotSentError } from "../connectors/library-system/circulation";
 import { LibraryTimeoutError } from "../connectors/library-system/errors";
 import { createKeyedHash } from "../crypto/keyed-hash";
 import type { SessionContext } from "../middleware/context";
-import { recordAudit } from "../models/audit.model";
 import {
   deleteLockIfExpired,
   discardAttempt,
@@ -155,12 +154,7 @@ async function completeAttempt(
   result: object,
   context: SessionContext
 ): Promise<void> {
-  await Promise.all([
-    recordAudit(context, attempt.requestId, { action: name, subject: attempt.subject }),
-    releaseLocks(context, attempt),
-  ]);
-  // Last, because a retry repeats the steps above only while there is no stored result.
-  await saveResult(context, attempt, result);
+  await Promise.all([saveResult(context, name, attempt, result), releaseLocks(context, attempt)]);
 }
 
 function logUnconfirmedWrite(

@@ -1,4 +1,4 @@
-import { Timestamp } from "firebase-admin/firestore";
+import { Timestamp, type WriteBatch } from "firebase-admin/firestore";
 import type { SessionContext } from "../middleware/context";
 import { getCollection } from "./collection";
 
@@ -13,15 +13,22 @@ interface AuditDocument extends AuditEntry {
   at: Timestamp;
 }
 
-/** Records which staff user made a change. Repeating an `entryId` leaves one entry. */
+/** Starts a batch that records which staff user made a change. A repeated `entryId` leaves one entry. */
+export function createAuditBatch(
+  context: SessionContext,
+  entryId: string,
+  entry: AuditEntry
+): WriteBatch {
+  const { userId: staffId, name: staffName } = context.session;
+  const at = Timestamp.fromDate(context.clock.now());
+  const reference = getCollection<AuditDocument>(context, "audit").doc(entryId);
+  return context.firestore.batch().set(reference, { ...entry, staffId, staffName, at });
+}
+
 export async function recordAudit(
   context: SessionContext,
   entryId: string,
   entry: AuditEntry
 ): Promise<void> {
-  const { userId: staffId, name: staffName } = context.session;
-  const at = Timestamp.fromDate(context.clock.now());
-  await getCollection<AuditDocument>(context, "audit")
-    .doc(entryId)
-    .set({ ...entry, staffId, staffName, at });
+  await createAuditBatch(context, entryId, entry).commit();
 }

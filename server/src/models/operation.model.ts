@@ -1,7 +1,9 @@
 import { addDays } from "date-fns/addDays";
 import { addSeconds } from "date-fns/addSeconds";
 import { Timestamp } from "firebase-admin/firestore";
+import type { SessionContext } from "../middleware/context";
 import type { Services } from "../services";
+import { createAuditBatch } from "./audit.model";
 import { getCollection } from "./collection";
 import { ignoreConflict } from "./write-conflict";
 
@@ -105,16 +107,17 @@ export async function deleteLockIfExpired(services: Services, lockKey: string): 
   }
 }
 
+/** Stores the result and its audit entry atomically. */
 export async function saveResult(
-  services: Services,
-  attempt: Attempt,
+  context: SessionContext,
+  action: string,
+  { requestId, subject }: Attempt,
   result: object
 ): Promise<void> {
-  await getOperationReference<object, object>(services, attempt.requestId).update({
-    result,
-    isRunning: false,
-    mayRunUntil: null,
-  });
+  const reference = getOperationReference<object, object>(context, requestId);
+  await createAuditBatch(context, requestId, { action, subject })
+    .update(reference, { result, isRunning: false, mayRunUntil: null })
+    .commit();
 }
 
 /** Keeps an attempt whose outcome is unknown. Its locks stay if the write may still be running. */
