@@ -31,8 +31,8 @@ export function CirculationScreen() {
       {/* The height is capped so that the list keeps its share at large text sizes. */}
       <ScrollView
         keyboardShouldPersistTaps="always"
-        className="max-h-[60%] grow-0"
-        contentContainerClassName="gap-2 px-4 pb-2"
+        className={`mb-2 grow-0 ${state.prompt ? "" : "max-h-[60%]"}`}
+        contentContainerClassName="gap-2 px-4"
       >
         {isCameraShown && <ScanCamera disabled={isDisabled} onScan={actions.addScan} />}
         {member && (
