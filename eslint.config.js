@@ -28,6 +28,11 @@ const TIME_ZONE_IMPORTS = {
   importNamePattern: "^(toLibraryDate$|TZDate|tz)",
   message: "Hermes cannot reliably resolve an IANA time zone. Use useFormatters() or useToday().",
 };
+const SWR_SUBPATH_IMPORTS = {
+  regex: "^swr/",
+  message: "On a phone, Metro resolves this to a second copy of swr that ignores SWRConfig.",
+};
+const CLIENT_RESTRICTIONS = [SERVER_IMPORTS, TIME_ZONE_IMPORTS, SWR_SUBPATH_IMPORTS];
 const DOMAIN_IMPORTS = {
   regex: "^@lamplight/contracts",
   message: "components/ui/ knows nothing of libraries.",
@@ -88,13 +93,13 @@ export default defineConfig(
     ["server/src/{routes,middleware,controllers,models,catalogue}/**"],
     [CLIENT_IMPORTS, KOHA_IMPORTS]
   ),
-  restrictImports(["client/**"], [SERVER_IMPORTS, TIME_ZONE_IMPORTS]),
+  restrictImports(["client/**"], CLIENT_RESTRICTIONS),
   restrictImports(
     ["client/app/*/**", "client/src/components/**"],
-    [SERVER_IMPORTS, TIME_ZONE_IMPORTS, SERVICE_IMPORTS]
+    [...CLIENT_RESTRICTIONS, SERVICE_IMPORTS]
   ),
   restrictImports(
     ["client/src/components/ui/**"],
-    [SERVER_IMPORTS, TIME_ZONE_IMPORTS, SERVICE_IMPORTS, DOMAIN_IMPORTS]
+    [...CLIENT_RESTRICTIONS, SERVICE_IMPORTS, DOMAIN_IMPORTS]
   )
 );

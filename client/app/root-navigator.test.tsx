@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { cardCache } from "@/src/services/account";
 import { AppError } from "@/src/utils/app-error";
+import { pressButton } from "../../test/screens/support/forms";
 import { renderNavigator } from "../../test/screens/support/render-screen";
 import { submitLogin } from "../../test/screens/support/submit-login";
 import { buildMember, LIBRARY } from "../../test/screens/support/test-data";
@@ -11,10 +12,6 @@ import { RootNavigator } from "./root-navigator";
 
 const FIRST_MEMBER = buildMember();
 const SECOND_MEMBER = buildMember({ memberId: "202", name: "Bala Kumar", cardNumber: "S2002" });
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function signOutFromSettings() {
   await pressButton("Sign out");

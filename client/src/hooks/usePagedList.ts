@@ -1,9 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useMemo } from "react";
-import useSWRInfinite from "swr/infinite";
-import { toAppError, type AppError } from "@/src/utils/app-error";
-import type { ReadKey, ReadOptions } from "./useRead";
-import { useRefresh } from "./useRefresh";
+import { useEffect, useMemo } from "react";
+import { unstable_serialize as serializeKey, useSWRConfig } from "swr";
+import { useAction } from "./useAction";
+import { useRead, type ReadKey, type ReadOptions } from "./useRead";
 
 export interface Page<Item, Cursor, Summary = undefined> {
   items: Item[];
@@ -13,58 +11,62 @@ export interface Page<Item, Cursor, Summary = undefined> {
   summary?: Summary;
 }
 
-/** Reads a list one page at a time. `fetchPage` gets no cursor for the first page. */
+function isSameCursor(first: unknown, second: unknown): boolean {
+  return serializeKey([first]) === serializeKey([second]);
+}
+
+/**
+ * Reads a list one page at a time. `fetchPage` gets no cursor for the first page. It does not use
+ * swr/infinite: on a phone, Metro resolves that to a second copy of swr, whose cache would outlive
+ * the session.
+ */
 export function usePagedList<Item, Cursor, Summary = undefined>(
   key: ReadKey,
   fetchPage: (cursor: Cursor | undefined) => Promise<Page<Item, Cursor, Summary>>,
-  { keepPreviousData = false, revalidateOnFocus = true }: ReadOptions = {}
+  options?: ReadOptions
 ) {
-  const isFocused = useIsFocused();
+  type Pages = Page<Item, Cursor, Summary>[];
+  const { cache, mutate: mutateByKey } = useSWRConfig();
 
-  function getPageKey(_pageIndex: number, previousPage: Page<Item, Cursor, Summary> | null) {
-    if (key === null || previousPage?.nextCursor === null) return null;
-    return { key, cursor: previousPage?.nextCursor };
-  }
-
-  const {
-    data: pages,
-    error,
-    isLoading,
-    isValidating,
-    size,
-    setSize,
-    mutate,
-  } = useSWRInfinite<Page<Item, Cursor, Summary>, AppError>(
-    getPageKey,
-    ({ cursor }: { cursor?: Cursor }) =>
-      fetchPage(cursor).catch((cause) => Promise.reject(toAppError(cause))),
-    {
-      keepPreviousData,
-      revalidateOnMount: true,
-      revalidateOnFocus: revalidateOnFocus && isFocused,
+  async function fetchLoadedPages(): Promise<Pages> {
+    const pageCount: number = cache.get(serializeKey(key))?.data?.length ?? 1;
+    let page = await fetchPage(undefined);
+    const fetchedPages = [page];
+    while (page.nextCursor !== null && fetchedPages.length < pageCount) {
+      page = await fetchPage(page.nextCursor);
+      fetchedPages.push(page);
     }
-  );
-  const { refresh, isRefreshing } = useRefresh(mutate, revalidateOnFocus);
-
-  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
-  const pageCount = pages?.length ?? 0;
-  const hasMore = (pages?.at(-1)?.nextCursor ?? null) !== null;
-  const isLoadingMore = isValidating && pageCount > 0 && size > pageCount;
-
-  function loadMore() {
-    if (hasMore && !isLoadingMore) void setSize(pageCount + 1);
+    return fetchedPages;
   }
+
+  const { data: pages, ...read } = useRead(key, fetchLoadedPages, options);
+  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const nextCursor = pages?.at(-1)?.nextCursor ?? null;
+
+  const { reset: clearNextPageError, ...nextPage } = useAction(async () => {
+    // While a new key is loading, `pages` may belong to the previous key.
+    if (nextCursor === null || read.isLoading) return;
+    const page = await fetchPage(nextCursor);
+    // A refresh may have replaced the pages meanwhile, and `page` would not follow them.
+    const appendPage = (currentPages: Pages = []) =>
+      isSameCursor(currentPages.at(-1)?.nextCursor, nextCursor)
+        ? [...currentPages, page]
+        : currentPages;
+    await mutateByKey<Pages>(key, appendPage, { revalidate: false });
+  });
+
+  useEffect(clearNextPageError, [clearNextPageError, pages, read.isRefreshing]);
 
   return {
     items,
     summary: pages?.[0]?.summary,
-    error,
-    isLoading,
-    hasMore,
-    isLoadingMore,
-    loadMore,
-    isRefreshing,
-    refresh,
-    mutate,
+    error: read.error ?? nextPage.error,
+    isLoading: read.isLoading,
+    hasMore: nextCursor !== null,
+    isLoadingMore: nextPage.isPending,
+    loadMore: () => void nextPage.run(),
+    isRefreshing: read.isRefreshing,
+    refresh: read.refresh,
+    mutate: read.mutate,
   };
 }

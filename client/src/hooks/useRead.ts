@@ -1,5 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
+import { useCallback } from "react";
 import useSWR from "swr";
+import { getSessionUser, useSessionStore } from "@/src/stores/session-store";
 import { toAppError, type AppError } from "@/src/utils/app-error";
 import { useRefresh } from "./useRefresh";
 
@@ -20,11 +22,25 @@ export function useRead<Data>(
   { keepPreviousData = false, revalidateOnFocus = true }: ReadOptions = {}
 ) {
   const isFocused = useIsFocused();
-  const { data, error, isLoading, isValidating, mutate } = useSWR<Data, AppError>(
+  const {
+    data,
+    error,
+    isLoading,
+    isValidating,
+    mutate: mutateCache,
+  } = useSWR<Data, AppError>(
     key,
     () => fetchData().catch((cause) => Promise.reject(toAppError(cause))),
     { keepPreviousData, revalidateOnFocus: revalidateOnFocus && isFocused }
   );
+
+  // A write can finish after the user has changed, when swr has already discarded this cache.
+  const user = useSessionStore((state) => state.session?.user);
+  const mutate = useCallback<typeof mutateCache>(
+    async (...args) => (user === getSessionUser() ? mutateCache(...args) : undefined),
+    [mutateCache, user]
+  );
+
   const { refresh, isRefreshing } = useRefresh(mutate, revalidateOnFocus);
   return { data, error, isLoading, isValidating, isRefreshing, refresh, mutate };
 }

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fillField, pressButton } from "./forms";
 
 export async function submitLogin(cardNumber: string, pin: string): Promise<void> {
-  await fireEvent.changeText(await screen.findByLabelText("Card number"), cardNumber);
-  await fireEvent.changeText(screen.getByLabelText("PIN"), pin);
-  await fireEvent.press(screen.getByRole("button", { name: "Sign in" }));
+  await fillField("Card number", cardNumber);
+  await fillField("PIN", pin);
+  await pressButton("Sign in");
 }
