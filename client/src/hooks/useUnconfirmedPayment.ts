@@ -1,5 +1,7 @@
 import type { CallableRequest } from "@lamplight/contracts";
 import useSWR from "swr";
+import { getSessionUser } from "@/src/stores/session-store";
+import { useSession } from "./useSession";
 
 export type PaymentRequest = CallableRequest<"recordPayment">;
 
@@ -8,12 +10,14 @@ export type PaymentRequest = CallableRequest<"recordPayment">;
  * the payment sheet: entering it again would create a new requestId and could pay twice.
  */
 export function useUnconfirmedPayment(memberId: string) {
+  const { user } = useSession();
   const { data, mutate } = useSWR<PaymentRequest | null>(["unconfirmedPayment", memberId], null);
 
   return {
     unconfirmedPayment: data ?? null,
     setUnconfirmedPayment(request: PaymentRequest | null) {
-      void mutate(request, { revalidate: false });
+      // swr discards the cache when the session ends, which can happen during a payment.
+      if (user === getSessionUser()) void mutate(request, { revalidate: false });
     },
   };
 }
