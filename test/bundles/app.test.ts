@@ -1,4 +1,4 @@
-import { mkdtemp, readFile, rm } from "node:fs/promises";
+import { mkdir, mkdtemp, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { execa } from "execa";
@@ -8,11 +8,16 @@ import { DEV_PROJECT_ID } from "../../dev/project";
 const outputDirectory = await mkdtemp(join(tmpdir(), "lamplight-app-"));
 afterAll(() => rm(outputDirectory, { recursive: true }));
 
+// Metro caches inlined EXPO_PUBLIC_ values, so a real build must not share this cache.
+const cacheDirectory = join(tmpdir(), "lamplight-export-cache");
+await mkdir(cacheDirectory, { recursive: true });
+
 // --no-bytecode: React Native ships no Hermes compiler for Linux on Arm.
 await execa({
   cwd: join(import.meta.dirname, "../../client"),
   preferLocal: true,
   env: {
+    TMPDIR: cacheDirectory,
     NODE_ENV: "production",
     EXPO_OFFLINE: "1",
     EXPO_NO_TELEMETRY: "1",
