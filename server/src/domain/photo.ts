@@ -3,8 +3,9 @@ import jpeg from "jpeg-js";
 import { Refusal } from "../refusal";
 
 const JPEG_QUALITIES = [80, 50, 20];
-// Bounds the decoder's work on a small file whose header claims a huge picture.
+// These bound the decoder's work on a small file whose headers claim a huge picture, or many.
 const MAX_DECODED_MEGAPIXELS = 1;
+const MAX_DECODER_MEGABYTES = 16;
 
 function createPhotoRefusal(): Refusal {
   const message = `The photo must be a JPEG picture of at most ${PHOTO_MAX_PIXELS} pixels a side.`;
@@ -15,6 +16,7 @@ function decodePhoto(base64: string) {
   try {
     return jpeg.decode(Buffer.from(base64, "base64"), {
       maxResolutionInMP: MAX_DECODED_MEGAPIXELS,
+      maxMemoryUsageInMB: MAX_DECODER_MEGABYTES,
     });
   } catch {
     throw createPhotoRefusal();
