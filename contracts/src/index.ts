@@ -10,6 +10,7 @@ export * from "./callables/session";
 export * from "./callables/suggestions";
 export * from "./callables/visits";
 export * from "./fields/barcode";
+export * from "./fields/characters";
 export * from "./fields/date";
 export * from "./fields/ids";
 export * from "./fields/mobile";

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { normalizeCode } from "../fields/characters";
 import { timestampSchema } from "../fields/date";
 import { documentIdSchema, requestIdSchema } from "../fields/ids";
 import { mobileSchema } from "../fields/mobile";
@@ -27,7 +28,7 @@ const SECRET_REQUEST_ID_MIN_LENGTH = 32;
 
 const enrolmentNumberSchema = z
   .string(ENROLMENT_MESSAGE)
-  .overwrite((text) => text.replace(/\s/g, ""))
+  .overwrite((text) => normalizeCode(text).replace(/\s/g, ""))
   .regex(/^[A-Za-z0-9]{6,15}$/, ENROLMENT_MESSAGE)
   .toUpperCase();
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { cardNumberSchema } from "../fields/barcode";
+import { normalizeCode } from "../fields/characters";
 import { mobileSchema } from "../fields/mobile";
 import { newPinSchema } from "../fields/pin";
 
@@ -24,7 +25,7 @@ const CODE_MESSAGE = `Enter the ${RESET_CODE_LENGTH}-digit code from the SMS.`;
 
 const resetCodeSchema = z
   .string(CODE_MESSAGE)
-  .overwrite((text) => text.replace(/[\s-]/g, ""))
+  .overwrite((text) => normalizeCode(text).replace(/[\s-]/g, ""))
   .length(RESET_CODE_LENGTH, CODE_MESSAGE)
   .regex(/^\d+$/, CODE_MESSAGE);
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
+import { normalizeCode } from "./characters";
 
-export const BARCODE_MAX_LENGTH = 32;
+const BARCODE_MAX_LENGTH = 32;
 
 // SIP2 has no escaping: "|" ends a field and a carriage return ends a message.
 const FORBIDDEN_CHARACTERS = /[|\p{Cc}\p{Cs}]/u;
@@ -9,7 +10,7 @@ const FORBIDDEN_CHARACTERS = /[|\p{Cc}\p{Cs}]/u;
 export function createIdentifierSchema(label: string) {
   return z
     .string(`Enter the ${label}.`)
-    .trim()
+    .overwrite(normalizeCode)
     .min(1, `Enter the ${label}.`)
     .max(BARCODE_MAX_LENGTH, `A ${label} has at most ${BARCODE_MAX_LENGTH} characters.`)
     .refine(

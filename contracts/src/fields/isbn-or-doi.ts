@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { normalizeCode } from "./characters";
 import { createTextSchema } from "./text";
 
 export const ISBN_OR_DOI_MAX_LENGTH = 200;
@@ -8,8 +9,6 @@ const DOI_PATTERN = /(?:^|[\s:/])(10\.\d{4,9}(?:\.\d+)*\/\S+?)[.,;]*$/;
 const ISBN_PATTERN = /^(?:ISBN(?:1[03])?:?)?(\d{9}[\dX]|\d{13})$/;
 const PARTIAL_ISBN_PATTERN = /^(?:ISBN|\d+X?$)/;
 const ISBN_SEPARATORS = /[\s\p{Pd}]/gu;
-// Text that is copied from a web page often carries direction marks.
-const FORMAT_CHARACTERS = /\p{Cf}/gu;
 
 type ParseResult = { identifier: string } | { errorMessage: string };
 
@@ -45,7 +44,7 @@ function validateIsbn(isbn: string): ParseResult {
 }
 
 function parseIsbnOrDoi(typedText: string): ParseResult {
-  const text = typedText.replace(FORMAT_CHARACTERS, "").trim();
+  const text = normalizeCode(typedText);
   if (text === "") return { identifier: "" };
 
   const doi = DOI_PATTERN.exec(decodeUrl(text))?.[1];

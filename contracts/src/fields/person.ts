@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { normalizeCode } from "./characters";
 import { createRequiredTextSchema } from "./text";
 
 export const PERSON_NAME_MAX_LENGTH = 80;
@@ -15,7 +16,7 @@ export const personNameSchema = createRequiredTextSchema("name", PERSON_NAME_MAX
 
 export const emailSchema = z
   .string(EMAIL_MESSAGE)
-  .trim()
+  .overwrite(normalizeCode)
   .toLowerCase()
   .max(EMAIL_MAX_LENGTH, { error: EMAIL_MESSAGE, abort: true })
   .check(z.email(EMAIL_MESSAGE));

@@ -1,6 +1,5 @@
 import { z } from "zod";
-
-export const PIN_MAX_LENGTH = 6;
+import { normalizeCode } from "./characters";
 
 const PIN_FORMAT_MESSAGE = "A PIN has 4 to 6 digits.";
 const ASCENDING_DIGITS = "01234567890";
@@ -8,7 +7,7 @@ const DESCENDING_DIGITS = "09876543210";
 
 export const pinSchema = z
   .string(PIN_FORMAT_MESSAGE)
-  .trim()
+  .overwrite(normalizeCode)
   .regex(/^\d{4,6}$/, PIN_FORMAT_MESSAGE);
 
 export const newPinSchema = pinSchema

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { removeInvisibleCharacters } from "./characters";
 
 const CONTROL_CHARACTERS = /[\p{Cc}\p{Cs}]/u;
 
@@ -6,7 +7,7 @@ const CONTROL_CHARACTERS = /[\p{Cc}\p{Cs}]/u;
 export function createTextSchema(label: string, maxLength: number) {
   return z
     .string(`Enter the ${label}.`)
-    .overwrite((text) => text.replace(/\s+/g, " ").trim())
+    .overwrite((text) => removeInvisibleCharacters(text).replace(/\s+/g, " ").trim())
     .max(maxLength, `The ${label} can have at most ${maxLength} characters.`)
     .refine(
       (text) => !CONTROL_CHARACTERS.test(text),

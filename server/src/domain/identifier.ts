@@ -1,9 +1,11 @@
+import { normalizeCode } from "@lamplight/contracts";
+
 /**
- * One spelling for each card number or username. The library system ignores case, accents and
- * character width when it matches them.
+ * One spelling for each card number or username. The library system ignores case, accents,
+ * character width, format characters and the script of digits when it matches them.
  */
 export function foldIdentifier(identifier: string): string {
-  return identifier.normalize("NFKD").replace(/\p{M}/gu, "").toUpperCase().trim();
+  return normalizeCode(identifier.normalize("NFKD").replace(/\p{M}/gu, "")).toUpperCase();
 }
 
 export function isSameIdentifier(first: string, second: string): boolean {
