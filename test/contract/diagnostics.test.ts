@@ -34,6 +34,10 @@ describe("diagnoseKoha", () => {
     expect(await listFailedSubjects(overrides)).toEqual([expectedSubject]);
   });
 
+  it("reports a KOHA_LIBRARY_ID that Koha does not have", async () => {
+    expect(await listFailedSubjects({ KOHA_LIBRARY_ID: "ZZ" })).toContain("Library ZZ");
+  });
+
   it.skipIf(isRealKoha)("names a missing permission", async () => {
     standIn?.faults.add({ match: "GET /holds", effect: "fail", status: 403 });
     expect(await listFailedSubjects()).toEqual(["Permission reserveforothers (the whole flag)"]);

@@ -29,6 +29,7 @@ export const MANUAL_CHECKS = [
   "FailedLoginAttempts is empty or above 5. Koha's own lock has no timer.",
   "Each mapped category has a minimum password length of 4, and strong passwords off.",
   "The patron attribute type named by KOHA_ENROLMENT_ATTRIBUTE exists and is unique.",
+  "No patron attribute type is mandatory, or Koha refuses the members that the app adds.",
   "KOHA_FINE_LIMIT equals noissuescharge.",
 ];
 
@@ -76,15 +77,20 @@ async function checkPermission(probe: Promise<RestReply>): Promise<string> {
   return "Granted.";
 }
 
-async function countPatrons(rest: RestClient, categories: string[]): Promise<number> {
-  const filter = categories.length > 0 ? { category_id: categories } : undefined;
+async function countPatrons(rest: RestClient, filter?: object): Promise<number> {
   const reply = await rest.send("GET", "/patrons", { ...ONE_ROW, filter });
   assertStatus(reply, 200);
   return getTotalCount(reply);
 }
 
+async function checkLibrary(rest: RestClient, libraryId: string): Promise<string> {
+  const patronCount = await countPatrons(rest, { library_id: libraryId });
+  if (patronCount === 0) throw new Error("No patron has this library. Check KOHA_LIBRARY_ID.");
+  return `Patrons: ${patronCount}.`;
+}
+
 async function checkCategory(rest: RestClient, category: string): Promise<string> {
-  const patronCount = await countPatrons(rest, [category]);
+  const patronCount = await countPatrons(rest, { category_id: category });
   if (patronCount === 0) {
     throw new Error("No patron has this category. Check its code in KOHA_CATEGORY_ROLES.");
   }
@@ -96,8 +102,9 @@ async function checkCategoryMap(rest: RestClient, settings: DiagnosticSettings):
   const missingRole = REQUIRED_ROLES.find((role) => !mappedRoles.includes(role));
   if (missingRole) throw new Error(`KOHA_CATEGORY_ROLES maps no category to "${missingRole}".`);
 
-  const totalCount = await countPatrons(rest, []);
-  const mappedCount = await countPatrons(rest, [...settings.KOHA_CATEGORY_ROLES.keys()]);
+  const totalCount = await countPatrons(rest);
+  const mappedCategories = [...settings.KOHA_CATEGORY_ROLES.keys()];
+  const mappedCount = await countPatrons(rest, { category_id: mappedCategories });
   return `Patrons in other categories, who cannot sign in: ${totalCount - mappedCount}.`;
 }
 
@@ -129,6 +136,8 @@ export async function diagnoseKoha(settings: DiagnosticSettings, clock: Clock): 
         await runCheck(`Permission ${permission}`, () => checkPermission(sendProbe(rest)))
       );
     }
+    const libraryId = settings.KOHA_LIBRARY_ID;
+    findings.push(await runCheck(`Library ${libraryId}`, () => checkLibrary(rest, libraryId)));
     for (const [category, role] of settings.KOHA_CATEGORY_ROLES) {
       findings.push(
         await runCheck(`Category ${category} (${role})`, () => checkCategory(rest, category))
