@@ -20,6 +20,8 @@ const COMMON_REFUSAL_CODES = [
   "LIBRARY_UNAVAILABLE",
   /** A write may have been applied. A retry with the same requestId finds out. */
   "NOT_CONFIRMED",
+  /** The library system refuses this write until its administrator changes a setting. */
+  "WRITE_REJECTED",
   /** Another write to the same record is in progress. Nothing was changed. */
   "BUSY",
   "INTERNAL",

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { ConnectorDependencies } from "../dependencies";
+import { WriteRejectedError } from "../library-system/errors";
 import type { MemberDirectory } from "../library-system/members";
 import { escapeLikePattern, listInBatches } from "./filters";
 import {
@@ -18,6 +19,14 @@ const PASSWORD_POLICY_REASON =
   "minimum password length of 4 (minPasswordLength) and turn off strong passwords " +
   "(RequireStrongPassword).";
 
+/** By a text in the body of Koha's status 400 reply to a new patron. */
+const CREATION_REMEDIES = Object.entries({
+  invalid_attribute_type: "check that KOHA_ENROLMENT_ATTRIBUTE is a patron attribute type",
+  missing_mandatory_attribute: "make the mandatory patron attribute types optional",
+  category_id: "check the category codes in KOHA_CATEGORY_ROLES",
+  library_id: "check the library code in KOHA_LIBRARY_ID",
+});
+
 const patronIdSchema = z.object({ patron_id: z.int().transform(String) });
 
 function createWordFilter(word: string) {
@@ -28,6 +37,13 @@ function createWordFilter(word: string) {
     [prefix, `% ${prefix}`, `%.${prefix}`].map((like) => ({ [`me.${field}`]: { like } }))
   );
   return [...nameFilters, { "me.cardnumber": { like: prefix } }];
+}
+
+function createRejectionError(replyText: string): WriteRejectedError {
+  const remedy = CREATION_REMEDIES.find(([cause]) => replyText.includes(cause))?.[1];
+  return new WriteRejectedError(
+    `Koha refused to add this member. Ask the administrator to ${remedy ?? "add them in Koha"}.`
+  );
 }
 
 export function createMemberDirectory(
@@ -120,6 +136,7 @@ export function createMemberDirectory(
       const reply = await rest.send("POST", "/patrons", { body: toNewPatron(member, settings) });
       const isEnrolmentTaken = reply.status === 400 && reply.text.includes("attribute_not_unique");
       if (reply.status === 409 || isEnrolmentTaken) return null;
+      if (reply.status === 400) throw createRejectionError(reply.text);
       return parseReply(reply, patronIdSchema, 201).patron_id;
     },
   };

@@ -1,6 +1,7 @@
 import { normalizeMobile, toMinorUnits } from "@lamplight/contracts";
 import { z } from "zod";
 import type { Settings } from "../../config/settings";
+import { WriteRejectedError } from "../library-system/errors";
 import type { MemberRecord, NewMember } from "../library-system/members";
 
 export const PHONE_FIELDS = ["mobile", "sms_number", "phone"] as const;
@@ -60,7 +61,12 @@ export function toMemberRecord(
 /** The new patron gets the first category that KOHA_CATEGORY_ROLES maps to the member's role. */
 export function toNewPatron(member: NewMember, settings: Settings) {
   const mapping = [...settings.KOHA_CATEGORY_ROLES].find(([, role]) => role === member.category);
-  if (!mapping) throw new Error(`KOHA_CATEGORY_ROLES maps no category to "${member.category}".`);
+  if (!mapping) {
+    throw new WriteRejectedError(
+      `No Koha category is set up for ${member.category} members. ` +
+        "Ask the administrator to add one to KOHA_CATEGORY_ROLES."
+    );
+  }
 
   // Koha requires a surname, so a one-word name goes there.
   const nameWords = member.name.split(" ");

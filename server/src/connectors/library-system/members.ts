@@ -54,6 +54,9 @@ export interface MemberDirectory {
   setPin(memberId: string, pin: string): Promise<SetPinResult>;
   /** Whether the record may use the library system's own staff interface. */
   hasPermissions(memberId: string): Promise<boolean>;
-  /** Returns the new member's id, or null when the card or enrolment number is taken. */
+  /**
+   * Returns the new member's id, or null when the card or enrolment number is taken.
+   * Throws WriteRejectedError when the record is refused for any other reason.
+   */
   create(member: NewMember): Promise<string | null>;
 }
