@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { toSignInRequest } from "../support/backend";
 import { isRealKoha, type MemberFixture } from "../support/fixtures";
 import { setUpBackend } from "../support/setup-backend";
@@ -30,6 +30,19 @@ describe("resetMemberPin", () => {
   it("ends the member's sessions", async () => {
     const student = await backend.createUser({ role: "student" });
     await staff.call("resetMemberPin", createResetRequest(student));
+    expect((await student.getRefusal("getMember", {})).code).toBe("SESSION_ENDED");
+  });
+
+  it("ends the session of a sign-in whose PIN was checked just before the reset", async () => {
+    const member = await fixtures.createMember({ role: "student" });
+    const { members } = backend.getServices().library;
+    const { verifyPin } = members;
+    vi.spyOn(members, "verifyPin").mockImplementationOnce(async (record, pin) => {
+      const isValid = await verifyPin(record, pin);
+      await staff.call("resetMemberPin", createResetRequest(member));
+      return isValid;
+    });
+    const student = await backend.signIn(member);
     expect((await student.getRefusal("getMember", {})).code).toBe("SESSION_ENDED");
   });
 

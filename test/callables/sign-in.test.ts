@@ -67,6 +67,13 @@ describe("signIn", () => {
     }
   );
 
+  it("leaves no session after a wrong PIN", async () => {
+    const member = await fixtures.createMember({ role: "student" });
+    await anonymous.getRefusal("signIn", toSignInRequest({ ...member, pin: "0000" }));
+    const sessions = backend.firestore.collection("sessions");
+    expect((await sessions.where("userId", "==", member.memberId).get()).empty).toBe(true);
+  });
+
   it("refuses a record whose category is not mapped", async () => {
     const { cardNumber, pin } = await fixtures.createMember({ role: "unmapped" });
     const refusal = await anonymous.getRefusal("signIn", {

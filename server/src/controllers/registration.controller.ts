@@ -16,7 +16,7 @@ import {
   type StoredApplication,
 } from "../models/application.model";
 import { consumeRateLimits } from "../models/rate-limit.model";
-import { createSessionToken } from "../models/session.model";
+import { createSession, createSessionToken } from "../models/session.model";
 import { Refusal } from "../refusal";
 import type { Services } from "../services";
 
@@ -89,7 +89,8 @@ export async function submitApplication(submission: Submission, context: CallCon
   await consumeSubmissionLimits(submission.mobile, context);
   const application = await saveSubmission(submission, context);
   const { authUserId: userId, name } = application;
-  const token = await createSessionToken(context, { userId, role: "applicant", name }, {});
+  const session = await createSession(context, { userId, role: "applicant", name });
+  const token = await createSessionToken(context, session, {});
   return { token, application: toApplication(application) };
 }
 

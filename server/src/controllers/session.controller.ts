@@ -18,12 +18,22 @@ import {
 } from "../models/address-failure.model";
 import { clearLockout, consumeAttempt, refundAttempt, type Login } from "../models/lockout.model";
 import { saveMemberSnapshot } from "../models/member.model";
-import { createSessionToken, deleteSession } from "../models/session.model";
+import {
+  createSession,
+  createSessionToken,
+  deleteSession,
+  type Session,
+} from "../models/session.model";
 import { saveStaffUser } from "../models/staff-user.model";
 import { Refusal } from "../refusal";
 import type { Services } from "../services";
 
 type AccountRecord = MemberRecord & { role: AccountRole };
+
+interface Authentication {
+  record: AccountRecord;
+  session: Session;
+}
 
 function createLockedRefusal(lockedUntil: Date, { clock }: Services): Refusal {
   const minuteCount = differenceInMinutes(lockedUntil, clock.now(), { roundingMethod: "ceil" });
@@ -42,11 +52,28 @@ function matchesLogin(record: MemberRecord, login: Login): record is AccountReco
     : isMemberRole(record.role) && isSameIdentifier(record.cardNumber, login.identifier);
 }
 
+/** The session is stored before the PIN is checked, so that a concurrent PIN reset ends it too. */
+async function createVerifiedSession(
+  record: AccountRecord,
+  pin: string,
+  services: Services
+): Promise<Session | null> {
+  const { memberId: userId, role, name } = record;
+  const session = await createSession(services, { userId, role, name });
+  let isPinValid = false;
+  try {
+    isPinValid = await services.library.members.verifyPin(record, pin);
+    return isPinValid ? session : null;
+  } finally {
+    if (!isPinValid) await deleteSession(services, session.sessionId);
+  }
+}
+
 async function authenticate(
   login: Login,
   pin: string,
   services: Services
-): Promise<AccountRecord | null> {
+): Promise<Authentication | null> {
   const { members } = services.library;
   try {
     const record =
@@ -54,7 +81,8 @@ async function authenticate(
         ? await members.findByUsername(login.identifier)
         : await members.findByCard(login.identifier);
     if (!record || !matchesLogin(record, login)) return null;
-    return (await members.verifyPin(record, pin)) ? record : null;
+    const session = await createVerifiedSession(record, pin, services);
+    return session && { record, session };
   } catch (error) {
     // The caller learns nothing about the PIN, and an outage must not lock anyone out.
     await refundAttempt(services, login);
@@ -62,8 +90,8 @@ async function authenticate(
   }
 }
 
-async function startSession(
-  record: AccountRecord,
+async function completeSignIn(
+  { record, session }: Authentication,
   services: Services
 ): Promise<CallableResponse<"signIn">> {
   const { memberId, role, name, username, cardNumber } = record;
@@ -72,12 +100,12 @@ async function startSession(
 
   if (isStaffRole(role)) {
     await saveStaffUser(services, memberId, { username, name, role });
-    const token = await createSessionToken(services, user, { staffId: memberId });
+    const token = await createSessionToken(services, session, { staffId: memberId });
     return { token, user, library, member: null };
   }
   const member = toMember(record, services);
   await saveMemberSnapshot(services, member);
-  const token = await createSessionToken(services, user, { cardNumber });
+  const token = await createSessionToken(services, session, { cardNumber });
   return { token, user, library, member };
 }
 
@@ -103,19 +131,20 @@ export async function signIn(
     );
   }
 
-  const record = await authenticate(login, pin, context);
-  if (!record) {
+  const authentication = await authenticate(login, pin, context);
+  if (!authentication) {
     if (isMember) await recordAddressFailure(context, identifier);
     if (attempt.lockedUntil) throw createLockedRefusal(attempt.lockedUntil, context);
     throw new Refusal("SIGN_IN_FAILED", `Wrong ${isMember ? "card number" : "username"} or PIN.`);
   }
 
   await Promise.all([clearLockout(context, login), clearAddressFailure(context, identifier)]);
-  if (isSuspendedStaff(record, context)) {
+  if (isSuspendedStaff(authentication.record, context)) {
+    await deleteSession(context, authentication.session.sessionId);
     const message = "This staff account is expired or blocked. Ask the library's administrator.";
     throw new Refusal("FORBIDDEN", message);
   }
-  return startSession(record, context);
+  return completeSignIn(authentication, context);
 }
 
 export async function signOut(_request: ParsedRequest<"signOut">, context: SessionContext) {

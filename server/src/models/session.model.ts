@@ -29,12 +29,8 @@ function getSessions(services: Services) {
   return getCollection<SessionDocument>(services, "sessions");
 }
 
-/** Starts a session and returns the Firebase custom token that names it. */
-export async function createSessionToken(
-  services: Services,
-  owner: SessionOwner,
-  claims: Record<string, string>
-): Promise<string> {
+/** A session grants nothing until `createSessionToken` has issued its token. */
+export async function createSession(services: Services, owner: SessionOwner): Promise<Session> {
   const now = services.clock.now();
   const lifetimeHours = isStaffRole(owner.role) ? STAFF_SESSION_HOURS : MEMBER_IDLE_HOURS;
   const { id: sessionId } = await getSessions(services).add({
@@ -42,7 +38,16 @@ export async function createSessionToken(
     renewedAt: Timestamp.fromDate(now),
     expiresAt: Timestamp.fromDate(addHours(now, lifetimeHours)),
   });
-  return services.auth.createCustomToken(owner.userId, { ...claims, role: owner.role, sessionId });
+  return { ...owner, sessionId, renewedAt: now };
+}
+
+/** Returns the Firebase custom token that names the session. */
+export function createSessionToken(
+  services: Services,
+  { userId, role, sessionId }: Session,
+  claims: Record<string, string>
+): Promise<string> {
+  return services.auth.createCustomToken(userId, { ...claims, role, sessionId });
 }
 
 export async function findSession(services: Services, sessionId: string): Promise<Session | null> {
