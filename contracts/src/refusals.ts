@@ -5,7 +5,6 @@ import { CATALOGUE_REFUSAL_CODES } from "./callables/catalogue";
 import { CIRCULATION_REFUSAL_CODES } from "./callables/circulation";
 import { MEMBER_REFUSAL_CODES } from "./callables/members";
 import { PIN_RESET_REFUSAL_CODES } from "./callables/pin-reset";
-import { REPORT_REFUSAL_CODES } from "./callables/reports";
 import { SESSION_REFUSAL_CODES } from "./callables/session";
 import { SUGGESTION_REFUSAL_CODES } from "./callables/suggestions";
 import { VISIT_REFUSAL_CODES } from "./callables/visits";
@@ -40,7 +39,6 @@ export const refusalSchema = z.object({
     ...MEMBER_REFUSAL_CODES,
     ...VISIT_REFUSAL_CODES,
     ...SUGGESTION_REFUSAL_CODES,
-    ...REPORT_REFUSAL_CODES,
   ]),
   /** The text to show to the user. */
   message: z.string(),

@@ -4,10 +4,8 @@ import { countDaysBetween, libraryDateSchema } from "../fields/date";
 import { memberSchema } from "./account";
 import { visitCountsSchema } from "./visits";
 
-export const REPORT_REFUSAL_CODES = [] as const;
-
 export const REPORT_MIN_DATE = "2000-01-01";
-export const REPORT_MAX_RANGE_DAYS = 366;
+const REPORT_MAX_RANGE_DAYS = 366;
 export const REPORT_PAGE_SIZE = 25;
 
 const REPORT_MAX_DATE = "2099-12-31";
