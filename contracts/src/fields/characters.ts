@@ -18,10 +18,12 @@ export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, "");
 }
 
-/**
- * Normalises a number or an identifier: no format characters, no outer white space, and ASCII digits
- * in place of those that a keyboard in an Indian language types.
- */
+/** A keyboard in an Indian language can type the digits of its own script. */
+export function normalizeDigits(text: string): string {
+  return text.replace(DECIMAL_DIGITS, toAsciiDigit);
+}
+
+/** Returns a number or identifier with ASCII digits, and no format characters or outer spaces. */
 export function normalizeCode(text: string): string {
-  return text.replace(FORMAT_CHARACTERS, "").replace(DECIMAL_DIGITS, toAsciiDigit).trim();
+  return normalizeDigits(text.replace(FORMAT_CHARACTERS, "")).trim();
 }

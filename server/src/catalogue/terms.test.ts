@@ -60,3 +60,9 @@ describe("listVariantTerms", () => {
     expect(listVariantTerms(text)).toEqual(expectedTerms);
   });
 });
+
+describe("a number in Devanagari digits", () => {
+  it("gives the same term as in ASCII digits", () => {
+    expect(splitTerms("१८५७")).toEqual(["1857"]);
+  });
+});

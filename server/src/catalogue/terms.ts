@@ -1,3 +1,5 @@
+import { normalizeDigits } from "@lamplight/contracts";
+
 // Latin accents, Hebrew points, Arabic vowel marks and the Devanagari nukta. Indic vowel signs are
 // marks too, but they distinguish words, so they stay.
 const OPTIONAL_MARKS =
@@ -27,10 +29,10 @@ const TERM = /[a-z]#|[\p{L}\p{N}\p{M}]+(?:\+\+)?/gu;
 const COMPOUND_WORD = /(?<![a-z])[a-z]+(?:['-][a-z]+)+/g;
 const INITIALS = /(?<![a-z])(?:[a-z]\. ?){2,}/g;
 
-/** Removes the differences of case, accent and Unicode form. */
+/** Removes the differences of case, accent, digit script and Unicode form. */
 function foldText(text: string): string {
   if (!NON_ASCII.test(text)) return text.toLowerCase().replaceAll("`", "'");
-  return text
+  return normalizeDigits(text)
     .replace(APOSTROPHE_FORMS, "'")
     .normalize("NFKD")
     .toLowerCase()
