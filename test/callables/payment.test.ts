@@ -80,7 +80,7 @@ describe("recordPayment", () => {
     expect(await fixtures.getBalance(member)).toBe(0);
   });
 
-  it.skipIf(isRealKoha).each(["drop-reply", "disconnect", "fail"] as const)(
+  it.skipIf(isRealKoha).each(["drop-reply", "fail"] as const)(
     "pays once when retried after the fault %s",
     async (effect) => {
       const member = await createMemberWithBalance(10000);
@@ -91,6 +91,27 @@ describe("recordPayment", () => {
       expect(await fixtures.listPayments(member)).toHaveLength(1);
     }
   );
+
+  it.skipIf(isRealKoha)("pays once when Koha commits after the connection was lost", async () => {
+    const member = await createMemberWithBalance(10000);
+    const request = createPaymentRequest(member, 4000);
+    standIn?.faults.add({ match: PAYMENT_ROUTE, effect: "disconnect", times: 1 });
+    await staff.getRefusal("recordPayment", request);
+    await staff.tryCall("recordPayment", request);
+    const latePayment = { amount: 4000, note: "", reference: request.requestId };
+    await backend.getServices().library.accounts.recordPayment(member.memberId, latePayment);
+    expect(await staff.call("recordPayment", request)).toEqual({ finesTotal: 6000 });
+    expect(await fixtures.listPayments(member)).toHaveLength(1);
+  });
+
+  it.skipIf(isRealKoha)("pays on a retry a minute after a payment never reached Koha", async () => {
+    const member = await createMemberWithBalance(10000);
+    const request = createPaymentRequest(member, 4000);
+    standIn?.faults.add({ match: PAYMENT_ROUTE, effect: "disconnect", times: 1 });
+    await staff.getRefusal("recordPayment", request);
+    backend.clock.advance({ minutes: 1 });
+    expect(await staff.call("recordPayment", request)).toEqual({ finesTotal: 6000 });
+  });
 
   it.skipIf(isRealKoha)("confirms a retried payment that already cleared the balance", async () => {
     const member = await createMemberWithBalance(4000);

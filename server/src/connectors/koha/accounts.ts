@@ -93,7 +93,7 @@ export function createMemberAccounts(
     },
 
     async recordPayment(memberId, { amount, note, reference }) {
-      const reply = await rest.send("POST", `/patrons/${memberId}/account/credits`, {
+      const reply = await rest.sendNonIdempotent(`/patrons/${memberId}/account/credits`, {
         body: {
           credit_type: "PAYMENT",
           amount: toMajorUnits(amount),

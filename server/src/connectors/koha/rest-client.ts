@@ -23,6 +23,11 @@ export interface RestRequest {
 export interface RestClient {
   /** Returns the reply whatever its status. `path` is relative to /api/v1. */
   send(method: "GET" | "POST", path: string, request?: RestRequest): Promise<RestReply>;
+  /**
+   * For a POST that Koha would apply again if it were repeated. Koha goes on processing a request
+   * whose connection is lost, so any missing reply is thrown as a LibraryTimeoutError.
+   */
+  sendNonIdempotent(path: string, request?: RestRequest): Promise<RestReply>;
   /** Returns every matching row, unless `request.query` sets `_per_page`. */
   list<Row>(path: string, rowSchema: z.ZodType<Row>, request?: RestRequest): Promise<Row[]>;
 }
@@ -97,6 +102,10 @@ export function createRestClient(settings: KohaSettings, clock: Clock): RestClie
 
   return {
     send,
+    sendNonIdempotent: (path, request) =>
+      send("POST", path, request).catch((error: Error) => {
+        throw new LibraryTimeoutError(error.message);
+      }),
     async list(path, rowSchema, request = {}) {
       const query = { _per_page: -1, ...request.query };
       return parseReply(await send("GET", path, { ...request, query }), z.array(rowSchema));
