@@ -179,6 +179,13 @@ describe.skipIf(isRealKoha)("Retry of a renewal", () => {
 
     expect(await fixtures.listLoans(parties.item)).toMatchObject([{ dueDate, renewalCount: 1 }]);
   });
+
+  it("does not write again while a renewal that lost its connection may be running", async () => {
+    const request = createIssueRequest(await createPartiesWithLoan());
+    await callWithFault("renewItem", request, { match: /renewals$/, effect: "disconnect" });
+
+    expect(await staff.getRefusal("renewItem", request)).toMatchObject({ code: "NOT_CONFIRMED" });
+  });
 });
 
 describe.skipIf(isRealKoha)("a minute after an instance crashed with the locks held", () => {

@@ -29,7 +29,7 @@ export function createRenewalDesk(
   const loanSchema = createLoanSchema(timeZone);
   return {
     async renew(loanId) {
-      const reply = await rest.send("POST", `/checkouts/${loanId}/renewals`);
+      const reply = await rest.sendNonIdempotent(`/checkouts/${loanId}/renewals`);
       if (reply.status === 404) return { refusal: NOT_ON_LOAN };
 
       const reasonCode = reply.status === 403 && REFUSAL_PATTERN.exec(reply.text)?.[1];
