@@ -11,6 +11,10 @@ import type { SessionContext } from "../middleware/context";
 import { Refusal } from "../refusal";
 import type { Services } from "../services";
 
+// The loan is read before the copy is locked, and a check-in ends whichever loan is open. After
+// this long, another desk may have returned the copy and issued it again.
+const MAX_LOOKUP_AGE_MS = 1_000;
+
 type ReturnRequest = ParsedRequest<"returnItem">;
 type ReturnResult = CallableResponse<"returnItem">;
 
@@ -43,12 +47,16 @@ async function prepareReturn(
   services: Services
 ): Promise<PreparedWrite<ReturnSubject, ReturnResult>> {
   const { circulation } = services.library;
+  const lookedUpAt = services.clock.now();
   const { item, loan } = await requireItemOnLoan(request, services);
   const { barcode, isLost: wasLost } = item;
   return {
     lockKeys: getLockKeys(item, loan.memberId),
     subject: { memberId: loan.memberId, barcode, loanId: loan.loanId, wasLost },
     async execute() {
+      if (services.clock.now().getTime() - lookedUpAt.getTime() > MAX_LOOKUP_AGE_MS) {
+        await requireItemOnLoan({ ...request, loanId: loan.loanId }, services);
+      }
       const returnedAt = services.clock.now();
       const routing = requireResult(await circulation.checkIn(item, returnedAt));
       // The library system fines by `returnedAt`, so a loan that is not yet due has no fine to read.
