@@ -24,7 +24,7 @@ export const memberSchema = z.object({
   overdueCount: z.int(),
 });
 
-export const loanSchema = z.object({
+const loanSchema = z.object({
   loanId: z.int(),
   biblioId: z.int(),
   barcode: z.string(),
@@ -37,7 +37,7 @@ export const loanSchema = z.object({
 });
 
 /** A part of the balance that belongs to no current loan. A credit has a negative amount. */
-export const chargeSchema = z.object({
+const chargeSchema = z.object({
   chargeId: z.string(),
   kind: z.enum(["overdueFine", "otherCharge", "credit"]),
   description: z.string(),

@@ -12,7 +12,7 @@ export const SESSION_REFUSAL_CODES = [
   "ADDRESS_BLOCKED",
 ] as const;
 
-export const sessionUserSchema = z.object({
+const sessionUserSchema = z.object({
   /** The Firebase uid, which is the library system's member id. */
   userId: z.string(),
   role: z.enum(ACCOUNT_ROLES),

@@ -10,7 +10,7 @@ export const VISIT_DUPLICATE_WINDOW_MINUTES = 2;
 export const VISIT_DELETE_WINDOW_MINUTES = 10;
 export const VISIT_PAGE_SIZE = 25;
 
-export const visitSchema = z.object({
+const visitSchema = z.object({
   visitId: z.string(),
   /** The member as at the time of the visit. Null once they have deleted their app data. */
   visitor: memberSchema.pick({ memberId: true, cardNumber: true, name: true }).nullable(),

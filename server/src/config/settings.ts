@@ -12,7 +12,7 @@ export const SECRET_NAMES = [
   "SMS_SECRET",
 ];
 
-export const settingsSchema = z.object({
+const settingsSchema = z.object({
   SERVER_SECRET: z.string().min(32, "must have at least 32 characters"),
   /** The number of proxies in front of Cloud Run that append to X-Forwarded-For. */
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
