@@ -30,6 +30,7 @@ export const MANUAL_CHECKS = [
   "Each mapped category has a minimum password length of 4, and strong passwords off.",
   "The patron attribute type named by KOHA_ENROLMENT_ATTRIBUTE exists and is unique.",
   "No patron attribute type is mandatory, or Koha refuses the members that the app adds.",
+  "AutoReturnCheckedOutItems is off, or two desks that issue one copy at once can move its loan.",
   "KOHA_FINE_LIMIT equals noissuescharge.",
 ];
 
