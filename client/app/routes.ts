@@ -1,27 +1,29 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
-import type { ForgotPinRouteParams } from "./auth/forgot-pin-routes";
-import type { RegisterRouteParams } from "./auth/register-routes";
-import type { SearchRouteParams } from "./member/search-routes";
-import type { SuggestRouteParams } from "./member/suggest-routes";
-import type { ApplicationsRouteParams } from "./staff/applications-routes";
-import type { CirculationRouteParams } from "./staff/circulation-routes";
-import type { MembersRouteParams } from "./staff/members-routes";
-import type { ReportsRouteParams } from "./staff/reports-routes";
-import type { SuggestionsRouteParams } from "./staff/suggestions-routes";
-import type { VisitsRouteParams } from "./staff/visits-routes";
 
 /** The parameters of every route. */
-export type RouteParams = Record<"Login" | "Card" | "Loans" | "Settings", undefined> &
-  RegisterRouteParams &
-  ForgotPinRouteParams &
-  SearchRouteParams &
-  SuggestRouteParams &
-  CirculationRouteParams &
-  MembersRouteParams &
-  VisitsRouteParams &
-  ApplicationsRouteParams &
-  SuggestionsRouteParams &
-  ReportsRouteParams;
+export type RouteParams = {
+  Login: undefined;
+  Register: undefined;
+  ForgotPin: undefined;
+
+  Card: undefined;
+  Loans: undefined;
+  /** A parameter starts a new search with that filter alone. */
+  Search: { author?: string; subject?: string } | undefined;
+  BookDetail: { biblioId: number };
+  Suggest: undefined;
+
+  Circulation: undefined;
+  Members: undefined;
+  MemberDetail: { card: string };
+  Visits: undefined;
+  Applications: undefined;
+  ApplicationDetail: { applicationId: string };
+  Suggestions: undefined;
+  Reports: undefined;
+
+  Settings: undefined;
+};
 
 export type ScreenProps<Name extends keyof RouteParams> = BottomTabScreenProps<RouteParams, Name>;
 

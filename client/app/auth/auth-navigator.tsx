@@ -1,14 +1,14 @@
 import { Tab, TabNavigator } from "../common/tab-navigator";
+import { ForgotPinScreen } from "./forgot-pin-screen";
 import { LoginScreen } from "./login-screen";
-import { registerRoutes } from "./register-routes";
-import { forgotPinRoutes } from "./forgot-pin-routes";
+import { RegisterScreen } from "./register-screen";
 
 export function AuthNavigator() {
   return (
     <TabNavigator>
       <Tab.Screen name="Login" getComponent={() => LoginScreen} />
-      {registerRoutes}
-      {forgotPinRoutes}
+      <Tab.Screen name="Register" getComponent={() => RegisterScreen} />
+      <Tab.Screen name="ForgotPin" getComponent={() => ForgotPinScreen} />
     </TabNavigator>
   );
 }
