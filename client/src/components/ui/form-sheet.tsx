@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from "react";
-import { ConfirmSheet } from "./confirm-sheet";
+import { Keyboard, View } from "react-native";
+import { Button } from "./button";
 import { ErrorNotice } from "./error-notice";
+import { Notice } from "./notice";
 import { Sheet } from "./sheet";
 
 interface FormSheetProps {
@@ -14,6 +16,18 @@ interface FormSheetProps {
   onClose(): void;
   footer: ReactNode;
   children: ReactNode;
+}
+
+function DiscardQuestion({ onDiscard, onCancel }: { onDiscard(): void; onCancel(): void }) {
+  return (
+    <>
+      <Notice tone="warning" title="Discard what you typed?" message="It has not been saved." />
+      <View className="flex-row flex-wrap gap-2">
+        <Button variant="danger" label="Discard" onPress={onDiscard} className="grow" />
+        <Button label="Keep editing" onPress={onCancel} className="grow" />
+      </View>
+    </>
+  );
 }
 
 /** A Sheet for a form. Mount it to open it, so that each opening starts with a new form. */
@@ -30,33 +44,26 @@ export function FormSheet({
 
   function requestClose() {
     if (busy) return;
+    Keyboard.dismiss();
     if (isDirty) setIsConfirmingDiscard(true);
     else onClose();
   }
 
+  function renderFooter() {
+    if (isConfirmingDiscard && isDirty && !busy) {
+      return <DiscardQuestion onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />;
+    }
+    return (
+      <>
+        <ErrorNotice error={error} />
+        {footer}
+      </>
+    );
+  }
+
   return (
-    <Sheet
-      visible
-      title={title}
-      onClose={requestClose}
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          {footer}
-        </>
-      }
-    >
+    <Sheet visible title={title} onClose={requestClose} footer={renderFooter()}>
       {children}
-      <ConfirmSheet
-        visible={isConfirmingDiscard}
-        destructive
-        title="Discard what you typed?"
-        message="It has not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
     </Sheet>
   );
 }

@@ -15,7 +15,7 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-/** iOS presents one modal at a time: nest a second sheet inside the first, not beside it. */
+/** Open one at a time: iOS ignores a sibling modal, and can freeze when nested ones close together. */
 export function Sheet({ visible, title, onClose, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   if (!visible) return null;
