@@ -2,7 +2,8 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 
 /** The parameters of every route. */
 export type RouteParams = {
-  Login: undefined;
+  /** `cardNumber` restarts the form with that number filled in. */
+  Login: { cardNumber: string } | undefined;
   Register: undefined;
   ForgotPin: undefined;
 

@@ -15,7 +15,7 @@ export function ForgotPinScreen({ navigation }: ScreenProps<"ForgotPin">) {
     setCodeRequest(null);
     setVerifiedCode(null);
     showToast(`New PIN saved for card ${cardNumber}`);
-    navigation.navigate("Login");
+    navigation.navigate("Login", { cardNumber });
   }
 
   function renderStep() {

@@ -58,6 +58,26 @@ it("refuses a three-digit PIN without a request", async () => {
   expect(getRequests("signIn")).toEqual([]);
 });
 
+it("fills in the card number that another screen passes", async () => {
+  const { navigation } = await renderLogin();
+
+  await act(async () => navigation.navigate("Login", { cardNumber: "S2002" }));
+
+  expect(screen.getByLabelText("Card number")).toHaveDisplayValue("S2002");
+});
+
+it("clears the failed attempt after a PIN reset", async () => {
+  const refusal = new AppError({ code: "SIGN_IN_FAILED", message: "Wrong PIN." });
+  const { navigation } = await renderLogin({ handlers: { signIn: () => Promise.reject(refusal) } });
+  await submitLogin("S1001", "2580");
+  await screen.findByText("Wrong PIN.");
+
+  await act(async () => navigation.navigate("Login", { cardNumber: "S1001" }));
+
+  expect(screen.queryByText("Wrong PIN.")).toBeNull();
+  expect(screen.getByLabelText("PIN")).toHaveDisplayValue("");
+});
+
 it("counts down the time left on a lock", async () => {
   jest.useFakeTimers({ now: new Date("2027-01-15T10:00:00Z") });
   const lock = new AppError({

@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { ScreenProps } from "@/app/routes";
 import { OfflineBanner } from "@/src/components/layout/offline-banner";
 import { LoginHero } from "@/src/components/login/login-hero";
 import { LoginLinks } from "@/src/components/login/login-links";
@@ -20,11 +21,13 @@ const ROLE_OPTIONS = [
   { value: "staff", label: "Staff" },
 ] as const;
 
-export function LoginScreen() {
+export function LoginScreen({ route }: ScreenProps<"Login">) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const hasSessionExpired = useSessionStore((state) => state.hasExpired);
-  const { control, role, selectRole, focusPin, submit, isPending, error } = useSignInForm();
+  const { control, role, selectRole, focusPin, submit, isPending, error } = useSignInForm(
+    route.params
+  );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

@@ -5,7 +5,8 @@ import { useForm, useWatch } from "react-hook-form";
 import { signIn } from "@/src/services/auth";
 import { useAction } from "./useAction";
 
-export function useSignInForm() {
+/** Each new `prefill` object restarts the form with its card number. */
+export function useSignInForm(prefill: { cardNumber: string } | undefined) {
   const { control, handleSubmit, setFocus, setValue, clearErrors } = useForm<
     CallableRequest<"signIn">
   >({
@@ -22,6 +23,14 @@ export function useSignInForm() {
     setValue("role", selectedRole);
     clearErrors();
   }
+
+  useEffect(() => {
+    if (!prefill) return;
+    setValue("identifier", prefill.cardNumber);
+    setValue("pin", "");
+    clearErrors();
+    reset();
+  }, [prefill, clearErrors, reset, setValue]);
 
   return {
     control,

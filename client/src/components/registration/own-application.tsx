@@ -23,7 +23,7 @@ interface OwnApplicationProps {
 
 export function OwnApplication({ application, onWithdraw, onApplyAgain }: OwnApplicationProps) {
   const navigation = useNavigation();
-  const { name, status } = application;
+  const { name, status, cardNumber } = application;
   return (
     <>
       <Card className="gap-3">
@@ -31,8 +31,11 @@ export function OwnApplication({ application, onWithdraw, onApplyAgain }: OwnApp
         <Text variant="title">{name}</Text>
         <Text color="inkSoft">{STATUS_MESSAGES[status]}</Text>
         <ApplicationOutcome application={application} />
-        {status === "approved" && (
-          <Button label="Go to sign in" onPress={() => navigation.navigate("Login")} />
+        {status === "approved" && cardNumber !== null && (
+          <Button
+            label="Go to sign in"
+            onPress={() => navigation.navigate("Login", { cardNumber })}
+          />
         )}
         {status === "rejected" && <Button label="Apply again" onPress={onApplyAgain} />}
       </Card>
