@@ -1,8 +1,9 @@
+// Name no colour "hairline": on a phone, NativeWind's `border-hairline` also sets every border's width.
 const light = {
   page: "#F9FAFB",
   surface: "#FFFFFF",
   sunken: "#F3F4F6",
-  hairline: "#E5E7EB",
+  divider: "#E5E7EB",
   outline: "#7C8594",
   ink: "#1F2937",
   inkSoft: "#4B5563",
@@ -34,7 +35,7 @@ const dark: Palette = {
   page: "#07141F",
   surface: "#102433",
   sunken: "#1A3245",
-  hairline: "#27435A",
+  divider: "#27435A",
   outline: "#7890A3",
   ink: "#F3F4F6",
   inkSoft: "#B4C2CE",

@@ -35,7 +35,7 @@ export const EntryRow = memo(function EntryRow({ entry, mode, isPaused, actions 
   return (
     <View
       testID="desk-entry"
-      className={`rounded-2xl border border-hairline ${view.tone === "info" ? "bg-surface" : backgroundClass}`}
+      className={`rounded-2xl border border-divider ${view.tone === "info" ? "bg-surface" : backgroundClass}`}
     >
       <View className="flex-row items-center">
         <View accessible className="flex-1 flex-row items-center gap-3 py-2 pl-3 pr-1">
@@ -78,7 +78,7 @@ export const EntryRow = memo(function EntryRow({ entry, mode, isPaused, actions 
         )}
       </View>
       {message ? (
-        <View className="flex-row items-center gap-1 border-t border-hairline pl-3 pr-1">
+        <View className="flex-row items-center gap-1 border-t border-divider pl-3 pr-1">
           <Text variant="label" className="flex-1 py-2">
             {message}
           </Text>

@@ -66,7 +66,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <View
         role="tablist"
         style={SHADOWS.raised}
-        className="w-full max-w-[544px] flex-row self-center rounded-2xl border border-hairline bg-surface px-0.5"
+        className="w-full max-w-[544px] flex-row self-center rounded-2xl border border-divider bg-surface px-0.5"
       >
         {tabs.map((tab) => (
           <TabButton

@@ -25,7 +25,7 @@ export function LoanRow({ loan, onPress }: { loan: Loan; onPress?(): void }) {
           </Text>
         ) : null}
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-2 border-t border-hairline pt-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-2 border-t border-divider pt-3">
         <View>
           <Text variant="label" tabular>
             Due {formatDate(loan.dueDate)}

@@ -16,7 +16,7 @@ export function StepHeading({ stepNumber, title, description }: StepHeadingProps
         {STEP_NUMBERS.map((barNumber) => (
           <View
             key={barNumber}
-            className={`h-1 flex-1 rounded-full ${barNumber <= stepNumber ? "bg-brand" : "bg-hairline"}`}
+            className={`h-1 flex-1 rounded-full ${barNumber <= stepNumber ? "bg-brand" : "bg-divider"}`}
           />
         ))}
         <Text variant="caption" color="inkSoft" tabular>

@@ -43,7 +43,7 @@ function HourRow({ counts: { hour, issues, returns } }: { counts: HourlyCirculat
   return (
     <View
       accessible
-      className="flex-row flex-wrap justify-between gap-x-3 border-b border-hairline px-1 pb-3"
+      className="flex-row flex-wrap justify-between gap-x-3 border-b border-divider px-1 pb-3"
     >
       <Text variant="label">{`${formatHour(hour)} to ${formatHour(hour + 1)}`}</Text>
       <Text variant="detail" color="inkSoft" tabular>

@@ -60,7 +60,7 @@ function Plot({ hours, width }: { hours: HourlyCirculation[]; width: number }) {
     <Svg width={width} height={CHART_HEIGHT}>
       {ticks.map((tick) => (
         <G key={tick} transform={`translate(0 ${PLOT.bottom - tick * unitHeight})`}>
-          <Line x1={PLOT.left} x2={width} stroke={tick === 0 ? colors.outline : colors.hairline} />
+          <Line x1={PLOT.left} x2={width} stroke={tick === 0 ? colors.outline : colors.divider} />
           <SvgText
             {...labelProps}
             x={PLOT.left - LABEL_GAP}

@@ -10,7 +10,7 @@ interface CardProps extends Omit<ViewProps, "style"> {
 }
 
 export function Card({ padded = true, onPress, disabled, className = "", ...props }: CardProps) {
-  const cardClass = `rounded-2xl border border-hairline bg-surface ${padded ? "p-4" : ""} ${className}`;
+  const cardClass = `rounded-2xl border border-divider bg-surface ${padded ? "p-4" : ""} ${className}`;
   if (!onPress) return <View style={SHADOWS.card} className={cardClass} {...props} />;
   return (
     <Pressable

@@ -5,7 +5,7 @@ import { Text } from "./text";
 
 const VARIANTS = {
   plain: { backgroundClass: "", color: "inkSoft" },
-  outlined: { backgroundClass: "border border-hairline bg-surface", color: "brand" },
+  outlined: { backgroundClass: "border border-divider bg-surface", color: "brand" },
   filled: { backgroundClass: "bg-brand", color: "onBrand" },
 } as const;
 

@@ -21,7 +21,7 @@ export function SegmentedToggle<Value extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row rounded-full border border-hairline bg-sunken ${disabled ? "opacity-40" : ""}`}
+      className={`flex-row rounded-full border border-divider bg-sunken ${disabled ? "opacity-40" : ""}`}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

@@ -12,9 +12,9 @@ export function Skeleton({ rowCount = 3 }: { rowCount?: number }) {
     <Animated.View accessible role="progressbar" aria-label="Loading" style={{ opacity, gap: 12 }}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} className="gap-3">
-          <View className="h-4 w-4/5 rounded-full bg-hairline" />
-          <View className="h-3 w-1/2 rounded-full bg-hairline" />
-          <View className="h-6 w-1/3 rounded-full bg-hairline" />
+          <View className="h-4 w-4/5 rounded-full bg-divider" />
+          <View className="h-3 w-1/2 rounded-full bg-divider" />
+          <View className="h-6 w-1/3 rounded-full bg-divider" />
         </Card>
       ))}
     </Animated.View>
