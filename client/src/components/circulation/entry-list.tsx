@@ -52,7 +52,6 @@ export function EntryList({ state, actions }: { state: DeskState; actions: DeskA
     contentHeightRef.current = height;
   }
 
-  // FlashList 2.0.2 throws if a row is removed before its layout event, as a card's row can be.
   return (
     <ScrollView
       ref={listRef}

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import type { Ref } from "react";
 import { View } from "react-native";
 import { SCREEN_GUTTER } from "@/src/constants/tokens";
+import { ListCell } from "./list-cell";
 import { ThemedRefreshControl } from "./themed-refresh-control";
 
 const CONTENT_STYLE = {
@@ -21,6 +22,7 @@ export function List<Item>({ onRefresh, refreshing, ...props }: ListProps<Item>)
   return (
     <FlashList
       contentContainerStyle={CONTENT_STYLE}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={RowGap}
       keyboardShouldPersistTaps="handled"
       // By default FlashList keeps the first visible row in position, which hides a new first row.
