@@ -89,3 +89,12 @@ it("stays signed in and shows the reason when Delete my app data fails", async (
   expect(await screen.findByText(failure.message)).toBeOnTheScreen();
   expect(backend.signOut).not.toHaveBeenCalled();
 });
+
+it("leaves nothing to go back to after a return to Login", async () => {
+  const { navigation } = await renderNavigator(<RootNavigator />, { role: null });
+  await pressButton("Forgot PIN");
+
+  await act(async () => navigation.navigate("Login"));
+
+  expect(navigation.canGoBack()).toBe(false);
+});

@@ -5,7 +5,7 @@ import { RegisterScreen } from "./register-screen";
 
 export function AuthNavigator() {
   return (
-    <TabNavigator>
+    <TabNavigator backBehavior="firstRoute">
       <Tab.Screen name="Login" getComponent={() => LoginScreen} />
       <Tab.Screen name="Register" getComponent={() => RegisterScreen} />
       <Tab.Screen name="ForgotPin" getComponent={() => ForgotPinScreen} />

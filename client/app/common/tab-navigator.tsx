@@ -5,14 +5,20 @@ import type { RouteParams } from "../routes";
 
 export const Tab = createBottomTabNavigator<RouteParams>();
 
+interface TabNavigatorProps {
+  /** Where the header's Back and Android's Back lead. */
+  backBehavior?: "history" | "firstRoute";
+  children: ReactNode;
+}
+
 /**
  * The first child is the initial route. Declare screens with `getComponent`, so that a screen's
  * modules are evaluated when it is first opened.
  */
-export function TabNavigator({ children }: { children: ReactNode }) {
+export function TabNavigator({ backBehavior = "history", children }: TabNavigatorProps) {
   return (
     <Tab.Navigator
-      backBehavior="history"
+      backBehavior={backBehavior}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

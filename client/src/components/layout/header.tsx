@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { TABS } from "@/src/constants/tabs";
 import { IconButton } from "../ui/icon-button";
 import { Text } from "../ui/text";
@@ -15,11 +15,20 @@ export interface HeaderProps {
 export function Header({ title, headerActions }: HeaderProps) {
   const navigation = useNavigation();
   const isTab = useRoute().name in TABS;
+
+  function goBack() {
+    Keyboard.dismiss();
+    navigation.goBack();
+  }
+
+  function openSettings() {
+    Keyboard.dismiss();
+    navigation.navigate("Settings");
+  }
+
   return (
     <View className="flex-row items-center gap-3 px-4 py-2">
-      {!isTab && (
-        <IconButton variant="outlined" icon="arrow-back" label="Back" onPress={navigation.goBack} />
-      )}
+      {!isTab && <IconButton variant="outlined" icon="arrow-back" label="Back" onPress={goBack} />}
       <Text
         role="heading"
         variant={isTab ? "display" : "title"}
@@ -35,7 +44,7 @@ export function Header({ title, headerActions }: HeaderProps) {
           variant="outlined"
           icon="settings-outline"
           label="Settings"
-          onPress={() => navigation.navigate("Settings")}
+          onPress={openSettings}
         />
       )}
     </View>

@@ -63,6 +63,8 @@ export function Field({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.inkSoft}
           textAlignVertical={inputProps.multiline ? "top" : "center"}
+          // iOS moves a multiline input above the keyboard only if it does not scroll by itself.
+          scrollEnabled={!inputProps.multiline}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,7 +1,7 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Platform } from "react-native";
 import { useColors } from "@/src/hooks/useColors";
 import type { DatePickerProps } from "@/src/services/dependencies";
@@ -12,32 +12,36 @@ function toDateString(date: Date): string {
   return formatISO(date, { representation: "date" });
 }
 
-/** Android's picker is a dialog. The iOS picker is a view, so it is shown in a sheet. */
-export function NativeDatePicker({
-  title,
-  value,
-  minimumDate,
-  maximumDate,
-  onSelect,
-  onDismiss,
-}: DatePickerProps) {
-  const colors = useColors();
-  const [draftDate, setDraftDate] = useState(() => parseISO(value));
-  const pickerProps = {
-    value: draftDate,
+function parseLimits({ minimumDate, maximumDate }: Partial<DatePickerProps>) {
+  return {
     minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
     maximumDate: maximumDate ? parseISO(maximumDate) : undefined,
   };
+}
 
-  if (Platform.OS === "android") {
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        onValueChange={(_event, date) => onSelect(toDateString(date))}
-        onDismiss={onDismiss}
-      />
-    );
-  }
+/** Opens the dialog once. The library's component would reset the selection on each render. */
+function AndroidDatePicker({ value, onSelect, onDismiss, ...limits }: DatePickerProps) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...parseLimits(limits),
+      value: parseISO(value),
+      onValueChange: (_event, date) => onSelect(toDateString(date)),
+      onDismiss,
+    })
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss("date");
+  }, []);
+
+  return null;
+}
+
+function IosDatePicker({ title, value, onSelect, onDismiss, ...limits }: DatePickerProps) {
+  const colors = useColors();
+  const [draftDate, setDraftDate] = useState(() => parseISO(value));
+
   return (
     <Sheet
       visible
@@ -46,7 +50,8 @@ export function NativeDatePicker({
       footer={<Button label="Done" onPress={() => onSelect(toDateString(draftDate))} />}
     >
       <DateTimePicker
-        {...pickerProps}
+        {...parseLimits(limits)}
+        value={draftDate}
         display="inline"
         accentColor={colors.brand}
         style={{ alignSelf: "center" }}
@@ -55,3 +60,5 @@ export function NativeDatePicker({
     </Sheet>
   );
 }
+
+export const NativeDatePicker = Platform.OS === "android" ? AndroidDatePicker : IosDatePicker;

@@ -11,6 +11,23 @@ import { getVisitorName } from "./visitor-name";
 
 const DELETE_WINDOW_CHECK_INTERVAL_MS = 1000;
 
+interface DeleteButtonProps {
+  label: string;
+  expiresAtMs: number;
+  onPress(): void;
+}
+
+/** A separate component, so that only a recent visit's row runs a timer. */
+function DeleteButton({ expiresAtMs, ...buttonProps }: DeleteButtonProps) {
+  const isOnline = useIsOnline();
+  const hasExpired = useClock(
+    (now) => now.getTime() >= expiresAtMs,
+    DELETE_WINDOW_CHECK_INTERVAL_MS
+  );
+  if (hasExpired) return null;
+  return <IconButton icon="trash-outline" disabled={!isOnline} {...buttonProps} />;
+}
+
 interface VisitRowProps {
   visit: ListedVisit;
   /** A list of one day leads with the visitor. A list of one member leads with the date. */
@@ -20,12 +37,6 @@ interface VisitRowProps {
 
 export function VisitRow({ visit, variant, onDelete }: VisitRowProps) {
   const { formatTime, formatDateTime } = useFormatters();
-  const isOnline = useIsOnline();
-  const isDeletable = useClock(
-    (now) => now.getTime() < visit.deletableUntilMs,
-    DELETE_WINDOW_CHECK_INTERVAL_MS
-  );
-
   const name = getVisitorName(visit);
   const time = formatTime(visit.at);
   const cardDetails = [CATEGORY_LABELS[visit.category], visit.visitor?.cardNumber].filter(Boolean);
@@ -39,11 +50,10 @@ export function VisitRow({ visit, variant, onDelete }: VisitRowProps) {
           {details.join(" · ")}
         </Text>
       </View>
-      {isDeletable && (
-        <IconButton
-          icon="trash-outline"
+      {visit.deletableForMs > 0 && (
+        <DeleteButton
           label={`Delete the visit of ${name} at ${time}`}
-          disabled={!isOnline}
+          expiresAtMs={visit.deletableUntilMs}
           onPress={() => onDelete(visit)}
         />
       )}
