@@ -4,6 +4,7 @@ import { Screen } from "@/src/components/layout/screen";
 import { SavedAt } from "@/src/components/member/saved-at";
 import { ErrorNotice } from "@/src/components/ui/error-notice";
 import { ErrorState } from "@/src/components/ui/error-state";
+import { FontScaleLimit } from "@/src/components/ui/font-scale-limit";
 import { Skeleton } from "@/src/components/ui/skeleton";
 import { Text } from "@/src/components/ui/text";
 import { useCard } from "@/src/hooks/useCard";
@@ -38,7 +39,10 @@ export function CardScreen({ navigation }: ScreenProps<"Card">) {
       onRefresh={refresh}
       refreshing={isRefreshing}
     >
-      <MemberCard member={member} photoUri={photoUri} />
+      {/* The barcode must stay on screen at large text sizes. */}
+      <FontScaleLimit limit="pinned">
+        <MemberCard member={member} photoUri={photoUri} />
+      </FontScaleLimit>
       <SavedAt savedAt={savedAt} isStale={isStale} />
       {error?.code !== "OFFLINE" && (
         <ErrorNotice error={error} onRetry={refresh} isRetrying={isRefreshing} />

@@ -7,6 +7,7 @@ import { PhotoCaptureSheet } from "@/src/components/photo/photo-capture-sheet";
 import { CameraToggle } from "@/src/components/scanner/camera-toggle";
 import { ScanCamera } from "@/src/components/scanner/scan-camera";
 import { Button } from "@/src/components/ui/button";
+import { FontScaleLimit } from "@/src/components/ui/font-scale-limit";
 import { Notice } from "@/src/components/ui/notice";
 import { useCardPhoto } from "@/src/hooks/useCardPhoto";
 import { useDesk } from "@/src/hooks/useDesk";
@@ -17,7 +18,8 @@ export function CirculationScreen() {
   const { state, actions } = useDesk();
   const cardPhoto = useCardPhoto(actions.refreshMember);
   const [isCameraShown] = useScanCameraPreference();
-  const isDisabled = !useIsOnline() || cardPhoto.isCapturing;
+  const isOnline = useIsOnline();
+  const isDisabled = !isOnline || cardPhoto.isCapturing;
   const { member } = state;
 
   return (
@@ -34,14 +36,18 @@ export function CirculationScreen() {
         className={`mb-2 grow-0 ${state.prompt ? "" : "max-h-[60%]"}`}
         contentContainerClassName="gap-2 px-4"
       >
-        {isCameraShown && <ScanCamera disabled={isDisabled} onScan={actions.addScan} />}
-        {member && (
-          <DeskMemberCard
-            member={member}
-            disabled={isDisabled || cardPhoto.isSaving}
-            onChangePhoto={() => cardPhoto.startCapture(member.cardNumber)}
-          />
-        )}
+        <FontScaleLimit limit="pinned">
+          {isCameraShown && isOnline && (
+            <ScanCamera disabled={isDisabled} onScan={actions.addScan} />
+          )}
+          {member && (
+            <DeskMemberCard
+              member={member}
+              disabled={isDisabled || cardPhoto.isSaving}
+              onChangePhoto={() => cardPhoto.startCapture(member.cardNumber)}
+            />
+          )}
+        </FontScaleLimit>
         {cardPhoto.errorMessage ? (
           <Notice tone="danger" message={cardPhoto.errorMessage} onDismiss={cardPhoto.dismissError}>
             <Button

@@ -45,7 +45,7 @@ export function ReportsScreen() {
     <Screen
       title="Reports"
       scrollable={false}
-      offlineMessage="Figures may be out of date."
+      offlineMessage="Figures may be out of date"
       headerActions={reportName === "bookHistory" && <CameraToggle />}
       toolbar={
         <ChipGroup<ReportName>

@@ -34,7 +34,7 @@ export function VisitsScreen() {
     <Screen
       title="Visits"
       scrollable={false}
-      offlineMessage="Visits cannot be logged."
+      offlineMessage="Visits cannot be logged"
       headerActions={<CameraToggle />}
       toolbar={
         isCameraShown &&

@@ -64,3 +64,6 @@ export const SHADOWS = {
 };
 
 export const SCREEN_GUTTER = 16;
+
+/** The most that the phone's text size may enlarge text. `pinned` is for what does not scroll. */
+export const MAX_FONT_SCALES = { content: 2, pinned: 1.3 };

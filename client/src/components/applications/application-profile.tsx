@@ -28,7 +28,7 @@ export function ApplicationProfile({ application }: ApplicationProfileProps) {
         </Text>
         <View className="flex-row flex-wrap items-center justify-center gap-2">
           <ApplicationStatusBadge status={status} />
-          <Text variant="caption" color="inkSoft">
+          <Text variant="caption" color="inkSoft" className="shrink text-center">
             Applied {formatDateTime(createdAt)}
           </Text>
         </View>

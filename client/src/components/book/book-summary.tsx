@@ -14,7 +14,7 @@ function AuthorLink({ author }: { author: string }) {
       role="button"
       aria-label={`Search for books by ${author}`}
       onPress={() => navigation.navigate("Search", { author })}
-      className="-mb-2 min-h-12 max-w-full flex-row items-center gap-1.5 self-start active:opacity-60"
+      className="-mb-2 min-h-12 max-w-full flex-row items-center gap-1.5 self-start py-2 active:opacity-60"
     >
       <Text weight="medium" color="brand" className="shrink underline">
         {author}

@@ -10,8 +10,6 @@ import { LampMark } from "../brand/lamp-mark";
 import { Avatar } from "../ui/avatar";
 import { Text } from "../ui/text";
 
-// Limits the face's height at large text sizes, so that the barcode stays on screen.
-const MAX_FONT_SCALE = 1.3;
 const BANK_CARD_ASPECT_RATIO = 1.586;
 const PHOTO_WIDTH_FRACTION = 0.27;
 const MAX_LARGE_NAME_LENGTH = 20;
@@ -48,12 +46,12 @@ export function CardFace({ member, photoUri, width }: CardFaceProps) {
             variant="caption"
             weight="semibold"
             color="lamp"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+
             className="uppercase tracking-[2px]"
           >
             Library card
           </Text>
-          <Text weight="semibold" color="onNight" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text weight="semibold" color="onNight">
             {collegeName}
           </Text>
         </View>
@@ -71,24 +69,18 @@ export function CardFace({ member, photoUri, width }: CardFaceProps) {
               variant={member.name.length > MAX_LARGE_NAME_LENGTH ? "body" : "title"}
               weight="semibold"
               color="onNight"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {member.name}
             </Text>
             <View className="self-start rounded-full bg-lamp px-3 py-0.5">
-              <Text
-                variant="label"
-                weight="semibold"
-                color="onLamp"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-              >
+              <Text variant="label" weight="semibold" color="onLamp">
                 {CATEGORY_LABELS[member.category]}
               </Text>
             </View>
             <Text
               variant="caption"
               color="onNightSoft"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+
               className="mt-0.5"
             >
               {member.expiry ? `Valid until ${formatDate(member.expiry)}` : "No expiry date"}

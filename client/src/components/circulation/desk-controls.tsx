@@ -45,7 +45,7 @@ function ListControls({ state, actions, disabled }: DeskControlsProps) {
   const isDisabled = disabled || hasPendingWrite(entries);
   return (
     <View className="flex-row flex-wrap items-center gap-2">
-      <View className="min-w-36 flex-1">
+      <View className="w-36 grow">
         <SegmentedToggle
           label="Issue or return"
           options={MODE_OPTIONS}
@@ -59,7 +59,7 @@ function ListControls({ state, actions, disabled }: DeskControlsProps) {
         variant="secondary"
         label={mode === "issue" ? "Next member" : "Clear list"}
         disabled={isDisabled || (!member && entries.length === 0)}
-        className="min-w-32"
+        className="min-w-32 grow"
         onPress={() => actions.startList(mode)}
       />
     </View>

@@ -39,7 +39,7 @@ export function DeskMemberCard({ member, disabled, onChangePhoto }: DeskMemberCa
       </Pressable>
       <View accessible className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="heading" numberOfLines={2} className="shrink">
+          <Text variant="heading" numberOfLines={1} className="shrink">
             {member.name}
           </Text>
           {member.status !== "active" && <MemberStatusBadge member={member} />}

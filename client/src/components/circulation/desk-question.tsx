@@ -21,11 +21,11 @@ function QuestionCard({ title, message, children }: QuestionCardProps) {
       <View accessible role="alert" className="gap-1">
         <View className="flex-row items-center gap-2">
           <Icon name="warning" size={24} color="lampInk" />
-          <Text variant="heading" maxFontSizeMultiplier={1.4} className="flex-1">
+          <Text variant="heading" className="flex-1">
             {title}
           </Text>
         </View>
-        <Text variant="detail" numberOfLines={6} maxFontSizeMultiplier={1.4}>
+        <Text variant="detail" numberOfLines={6}>
           {message}
         </Text>
       </View>

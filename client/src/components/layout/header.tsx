@@ -33,7 +33,8 @@ export function Header({ title, headerActions }: HeaderProps) {
         role="heading"
         variant={isTab ? "display" : "title"}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        // A tab's title is already large, and would be cut short beside two buttons.
+        allowFontScaling={!isTab}
         className="flex-1"
       >
         {title}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FontScaleLimit } from "../ui/font-scale-limit";
 import { Header, type HeaderProps } from "./header";
 import { OfflineBanner } from "./offline-banner";
 import { ThemedRefreshControl } from "./themed-refresh-control";
@@ -35,9 +36,11 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
       <View className="w-full max-w-xl flex-1 self-center">
-        <Header {...headerProps} />
-        <OfflineBanner message={offlineMessage} />
-        {toolbar && <View className="gap-2 px-4 pb-2 pt-1">{toolbar}</View>}
+        <FontScaleLimit limit="pinned">
+          <Header {...headerProps} />
+          <OfflineBanner message={offlineMessage} />
+          {toolbar && <View className="gap-2 px-4 pb-2 pt-1">{toolbar}</View>}
+        </FontScaleLimit>
         {scrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -51,7 +54,9 @@ export function Screen({
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {footer && <View className="gap-2 px-4 py-2">{footer}</View>}
+        <FontScaleLimit limit="pinned">
+          {footer && <View className="gap-2 px-4 py-2">{footer}</View>}
+        </FontScaleLimit>
       </View>
     </KeyboardAvoidingView>
   );

@@ -12,8 +12,8 @@ interface ChargeRowProps {
 export function ChargeRow({ description, detail, amount }: ChargeRowProps) {
   const { formatMoney } = useFormatters();
   return (
-    <View accessible className="flex-row gap-3">
-      <View className="flex-1">
+    <View accessible className="flex-row flex-wrap justify-end gap-x-3">
+      <View className="w-40 grow">
         <Text variant="label" numberOfLines={2}>
           {description}
         </Text>

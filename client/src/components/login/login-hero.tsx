@@ -24,7 +24,7 @@ export function LoginHero() {
           <LampMark size={LAMP_SIZE} />
         </Animated.View>
       </View>
-      <Text role="heading" variant="display" color="onNight" maxFontSizeMultiplier={1.5}>
+      <Text role="heading" variant="display" color="onNight">
         Lamplight
       </Text>
       <Text variant="detail" color="onNightSoft" className="text-center">

@@ -1,5 +1,4 @@
 import type { Member } from "@lamplight/contracts";
-import { View } from "react-native";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { usePaymentForm, type PaymentForm } from "@/src/hooks/usePaymentForm";
 import { Button } from "../ui/button";
@@ -54,22 +53,18 @@ function PaymentContent({ form, member, balance }: PaymentStepProps) {
     return (
       <>
         <Notice tone="success" message={`Koha has recorded ${amount} from ${member.name}.`} />
-        <View className="flex-row">
-          <StatTile
-            label="Balance in Koha"
-            value={formatMoney(confirmedBalance)}
-            tone={confirmedBalance > 0 ? "warning" : "info"}
-          />
-        </View>
+        <StatTile
+          label="Balance in Koha"
+          value={formatMoney(confirmedBalance)}
+          tone={confirmedBalance > 0 ? "warning" : "info"}
+        />
       </>
     );
   }
 
   return (
     <>
-      <View className="flex-row">
-        <StatTile label={`From ${member.name}, card ${member.cardNumber}`} value={amount} />
-      </View>
+      <StatTile label={`From ${member.name}, card ${member.cardNumber}`} value={amount} />
       {request.note ? <Fact label="Note" value={request.note} /> : null}
       <Text>This pays {amount} in Koha, and cannot be undone here.</Text>
       {form.isUnconfirmed && <UnconfirmedPaymentNotice amount={request.amount} />}

@@ -1,7 +1,7 @@
 import { STUDY_YEARS } from "@lamplight/contracts";
 import { View } from "react-native";
-import { ChipGroup } from "../ui/chip-group";
 import { FieldError } from "../ui/field-error";
+import { SegmentedToggle } from "../ui/segmented-toggle";
 import { Text } from "../ui/text";
 
 const LABEL = "Year of study";
@@ -15,9 +15,12 @@ interface YearFieldProps {
 
 export function YearField({ year, error, onChange }: YearFieldProps) {
   return (
-    <View>
+    <View className="gap-1.5">
       <Text variant="label">{LABEL}</Text>
-      <ChipGroup label={LABEL} options={OPTIONS} value={year} onChange={onChange} />
+      {/* The margin cancels the border, so that six 48 px targets fit a 320 px screen. */}
+      <View className="-mx-px">
+        <SegmentedToggle label={LABEL} options={OPTIONS} value={year} onChange={onChange} />
+      </View>
       <FieldError message={error} />
     </View>
   );

@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useRef } from "react";
 import { TextInput, View } from "react-native";
+import { MAX_FONT_SCALES } from "@/src/constants/tokens";
 import { useColors } from "@/src/hooks/useColors";
 import { useScanInput } from "@/src/hooks/useScanInput";
 import { Icon } from "../ui/icon";
@@ -37,6 +38,7 @@ export function ScanInput({ label, onScan, disabled = false }: ScanInputProps) {
         aria-disabled={disabled}
         placeholder={label}
         placeholderTextColor={colors.inkSoft}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.pinned}
         editable={!disabled}
         // Enter then types a line break, in order with the other keys, and never moves the focus.
         multiline

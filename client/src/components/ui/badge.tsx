@@ -15,7 +15,7 @@ export function Badge({ label, tone = "info", icon }: BadgeProps) {
     // The outer row keeps the pill at its content's width in a column.
     <View className="max-w-full flex-row">
       <View
-        className={`shrink flex-row items-center gap-1 rounded-full px-2.5 py-1 ${backgroundClass}`}
+        className={`shrink flex-row items-center gap-1 rounded-2xl px-2.5 py-1 ${backgroundClass}`}
       >
         {icon && <Icon name={icon} size={14} color={color} />}
         <Text variant="caption" weight="semibold" color={color} tabular className="shrink">

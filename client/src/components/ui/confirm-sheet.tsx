@@ -41,6 +41,7 @@ export function ConfirmSheet({
       onClose={() => !busy && onCancel()}
       footer={
         <>
+          <ErrorNotice error={error} />
           <Button
             variant={destructive ? "danger" : "primary"}
             label={confirmLabel}
@@ -54,7 +55,6 @@ export function ConfirmSheet({
     >
       <Text color="inkSoft">{message}</Text>
       {children}
-      <ErrorNotice error={error} />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
+import { MAX_FONT_SCALES } from "@/src/constants/tokens";
 import { useColors } from "@/src/hooks/useColors";
 import { FieldError } from "./field-error";
 import { Text } from "./text";
@@ -62,6 +63,7 @@ export function Field({
           aria-disabled={inputProps.editable === false}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.inkSoft}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.content}
           textAlignVertical={inputProps.multiline ? "top" : "center"}
           // iOS moves a multiline input above the keyboard only if it does not scroll by itself.
           scrollEnabled={!inputProps.multiline}

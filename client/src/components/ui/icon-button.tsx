@@ -40,7 +40,7 @@ export function IconButton({
       <Icon name={icon} size={22} color={color} />
       {badgeCount > 0 && (
         <View className="absolute -right-0.5 -top-0.5 min-w-5 items-center rounded-full bg-lamp px-1 py-px">
-          <Text variant="caption" weight="semibold" color="onLamp" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" weight="semibold" color="onLamp" allowFontScaling={false}>
             {badgeCount}
           </Text>
         </View>

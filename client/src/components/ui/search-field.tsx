@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
+import { MAX_FONT_SCALES } from "@/src/constants/tokens";
 import { useColors } from "@/src/hooks/useColors";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
@@ -36,6 +37,7 @@ export function SearchField({
         aria-disabled={isDisabled}
         placeholder={label}
         placeholderTextColor={colors.inkSoft}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.pinned}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

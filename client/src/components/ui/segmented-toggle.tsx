@@ -1,11 +1,12 @@
 import { Pressable, View } from "react-native";
+import { MAX_FONT_SCALES } from "@/src/constants/tokens";
 import { Text } from "./text";
 
 interface SegmentedToggleProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  value: Value | undefined;
   onChange(value: Value): void;
   disabled?: boolean;
 }
@@ -41,7 +42,7 @@ export function SegmentedToggle<Value extends string | number>({
                 variant="label"
                 weight="semibold"
                 color={isSelected ? "onBrand" : "inkSoft"}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_FONT_SCALES.pinned}
                 className="text-center"
               >
                 {option.label}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FadeIn } from "./fade-in";
+import { FontScaleLimit } from "./font-scale-limit";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
@@ -43,19 +44,24 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
               className="w-full max-w-xl shrink self-center rounded-t-3xl bg-surface"
             >
               <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-3">
-                <Text role="heading" variant="title" className="flex-1">
-                  {title}
-                </Text>
+                <FontScaleLimit limit="pinned">
+                  <Text role="heading" variant="title" className="flex-1">
+                    {title}
+                  </Text>
+                </FontScaleLimit>
                 <IconButton icon="close" label="Close" onPress={onClose} />
               </View>
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 className="grow-0"
-                contentContainerClassName="gap-4 px-5 pb-5 pt-1"
+                contentContainerClassName="gap-4 px-5 pb-4 pt-1"
               >
-                {children}
+                {/* A sheet that opens from a pinned control would inherit its limit. */}
+                <FontScaleLimit limit="content">{children}</FontScaleLimit>
               </ScrollView>
-              {footer && <View className="gap-2 px-5 pb-4 pt-1">{footer}</View>}
+              <FontScaleLimit limit="pinned">
+                {footer && <View className="gap-2 px-5 pb-4 pt-2">{footer}</View>}
+              </FontScaleLimit>
             </View>
           </FadeIn>
         </KeyboardAvoidingView>

@@ -18,7 +18,7 @@ export function StatTile({ label, value, tone = "info" }: StatTileProps) {
       aria-label={`${label}: ${value}`}
       className={`min-w-[25%] grow rounded-2xl p-3 ${backgroundClass}`}
     >
-      <Text variant="display" color={color} tabular maxFontSizeMultiplier={1.5}>
+      <Text variant="display" color={color} tabular>
         {value}
       </Text>
       <Text variant="caption" color="inkSoft">
