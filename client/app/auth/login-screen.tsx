@@ -58,9 +58,7 @@ export function LoginScreen({ route }: ScreenProps<"Login">) {
               autoCapitalize="none"
               autoComplete="username"
               autoCorrect={false}
-              enterKeyHint="next"
-              submitBehavior="submit"
-              onSubmitEditing={focusPin}
+              onNext={focusPin}
             />
             <FormPinField
               control={control}

@@ -6,12 +6,10 @@ import { PagedList } from "@/src/components/layout/paged-list";
 import { Screen } from "@/src/components/layout/screen";
 import { EmptyState } from "@/src/components/ui/empty-state";
 import { SearchField } from "@/src/components/ui/search-field";
-import { useDebouncedValue } from "@/src/hooks/useDebouncedValue";
+import { useDebouncedQuery } from "@/src/hooks/useDebouncedQuery";
 import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { usePendingApplications } from "@/src/hooks/usePendingApplications";
 import type { ScreenProps } from "../routes";
-
-const SEARCH_DEBOUNCE_MS = 300;
 
 const EMPTY_QUEUE_STATE = (
   <EmptyState
@@ -31,7 +29,7 @@ const NO_MATCH_STATE = (
 export function ApplicationsScreen({ navigation }: ScreenProps<"Applications">) {
   const isOnline = useIsOnline();
   const [searchText, setSearchText] = useState("");
-  const query = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const query = useDebouncedQuery(searchText);
   const applications = usePendingApplications(query);
 
   function openApplication(applicationId: string) {

@@ -9,17 +9,15 @@ import { Button } from "@/src/components/ui/button";
 import { EmptyState } from "@/src/components/ui/empty-state";
 import { IconButton } from "@/src/components/ui/icon-button";
 import { SearchField } from "@/src/components/ui/search-field";
-import { useDebouncedValue } from "@/src/hooks/useDebouncedValue";
+import { useDebouncedQuery } from "@/src/hooks/useDebouncedQuery";
 import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { showToast } from "@/src/stores/toast-store";
-
-const SEARCH_DEBOUNCE_MS = 300;
 
 export function MembersScreen({ navigation }: ScreenProps<"Members">) {
   const isOnline = useIsOnline();
   const [searchText, setSearchText] = useState("");
   const [isAddingFaculty, setIsAddingFaculty] = useState(false);
-  const query = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const query = useDebouncedQuery(searchText);
 
   function openMember(card: string) {
     Keyboard.dismiss();

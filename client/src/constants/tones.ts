@@ -9,10 +9,8 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-/** The solid version of each tone, for toasts and bands. */
+/** The solid version of a tone, for the card's warning band. */
 export const TONE_FILLS = {
-  info: { color: "onBrand", backgroundClass: "bg-brand" },
-  success: { color: "onBrand", backgroundClass: "bg-good" },
   warning: { color: "onLamp", backgroundClass: "bg-lamp" },
   danger: { color: "onBrand", backgroundClass: "bg-bad" },
 } as const;

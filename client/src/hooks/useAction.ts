@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from "react";
 import { toAppError, type AppError } from "@/src/utils/app-error";
 
-export type ActionResult<Data> = { ok: true; data: Data } | { ok: false; error: AppError };
+type ActionResult<Data> = { ok: true; data: Data } | { ok: false; error: AppError };
 
 /**
  * Tracks a write. `run` never rejects and never retries. A call made while one is pending, such as

@@ -1,6 +1,6 @@
 import { formatMoney } from "@lamplight/contracts";
 import { useMemo } from "react";
-import { formatDate, formatDateTime, formatTime, toLibraryDate } from "@/src/utils/dates";
+import { formatDateTime, formatTime, toLibraryDate } from "@/src/utils/dates";
 import { useLibraryProfile } from "./useSession";
 
 /** Formatting functions bound to the library's currency and time zone. */
@@ -8,7 +8,6 @@ export function useFormatters() {
   const { currency, utcOffsets } = useLibraryProfile();
   return useMemo(
     () => ({
-      formatDate,
       toLibraryDate: (timestamp: string) => toLibraryDate(timestamp, utcOffsets),
       formatTime: (timestamp: string) => formatTime(timestamp, utcOffsets),
       formatDateTime: (timestamp: string) => formatDateTime(timestamp, utcOffsets),

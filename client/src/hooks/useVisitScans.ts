@@ -2,7 +2,7 @@ import { useState } from "react";
 import { recordVisit, type RecordedVisit } from "@/src/services/visits";
 import { toAppError, type AppError } from "@/src/utils/app-error";
 
-export interface FailedScan {
+interface FailedScan {
   card: string;
   error: AppError;
 }

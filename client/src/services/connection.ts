@@ -2,7 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { useConnectionStore } from "@/src/stores/connection-store";
 import { probeServer } from "./call-function";
 
-export const PROBE_INTERVAL_MS = 5_000;
+const PROBE_INTERVAL_MS = 5_000;
 
 /** Keeps the connection store current. Returns a function that stops monitoring. */
 export function monitorConnection(): () => void {

@@ -4,7 +4,7 @@ import { createAppError, toAppError } from "@/src/utils/app-error";
 import { getDependencies, type Backend } from "./dependencies";
 import { endSession } from "./session";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 function withTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
   return new Promise((resolve, reject) => {

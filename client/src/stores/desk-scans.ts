@@ -36,7 +36,7 @@ export function createEntry(id: number, code: string): DeskEntry {
   return { id, code, item: null, outcome, pendingWrite: null };
 }
 
-export function applyCardScan(state: DeskState, entryId: number, member: DeskMember): DeskState {
+function applyCardScan(state: DeskState, entryId: number, member: DeskMember): DeskState {
   const nextState = removeEntry(state, entryId);
   if (state.member?.memberId === member.memberId) {
     return { ...nextState, member, notice: "That is this member's card. Scan a book." };
@@ -56,7 +56,7 @@ function getItemOutcome({ mode, member }: DeskState, item: ScannedItem): EntryOu
   return item.refusal ? { status: "refused", ...item.refusal } : { status: "ready" };
 }
 
-export function applyItemScan(state: DeskState, entryId: number, item: ScannedItem): DeskState {
+function applyItemScan(state: DeskState, entryId: number, item: ScannedItem): DeskState {
   const outcome = getItemOutcome(state, item);
   const nextState = updateEntry(state, entryId, { item, outcome });
   const earlierEntry = state.entries.findLast(

@@ -11,7 +11,7 @@ export type EntryOutcome =
   | { status: "writeFailed" | "unconfirmed"; message: string; write: DeskWrite }
   | { status: "done"; receipt: DeskReceipt };
 
-export type EntryStatus = EntryOutcome["status"];
+type EntryStatus = EntryOutcome["status"];
 
 /** One scanned code. */
 export interface DeskEntry {

@@ -3,7 +3,6 @@ import { create } from "zustand";
 export interface Toast {
   id: number;
   message: string;
-  tone: "success" | "info" | "warning" | "danger";
 }
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
@@ -11,8 +10,8 @@ export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: nul
 let nextToastId = 0;
 
 /** Shows a short confirmation. An error also needs a lasting message on the screen. */
-export function showToast(message: string, tone: Toast["tone"] = "success"): void {
-  useToastStore.setState({ toast: { id: nextToastId++, message, tone } });
+export function showToast(message: string): void {
+  useToastStore.setState({ toast: { id: nextToastId++, message } });
 }
 
 export function hideToast(): void {

@@ -14,7 +14,7 @@ const SYMBOLOGIES = {
   codabar: { format: "codabar", pattern: /^[0-9$:/.+-]{4,}$/ },
 };
 
-export interface LinearBarcode {
+interface LinearBarcode {
   format: string;
   /** The width in narrow bars, both quiet zones included. */
   moduleCount: number;

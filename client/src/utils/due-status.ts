@@ -3,7 +3,7 @@ import { formatCount } from "./text";
 
 const DUE_SOON_DAYS = 3;
 
-export interface DueStatus {
+interface DueStatus {
   urgency: "overdue" | "soon" | "later";
   label: string;
 }

@@ -4,7 +4,7 @@
  * Android and iOS ignore a request to clear a field if another key has arrived since, so a line
  * that was already read can still be in `text`. `readLength` marks where the unread text starts.
  */
-export interface ScanBuffer {
+interface ScanBuffer {
   text: string;
   readLength: number;
 }

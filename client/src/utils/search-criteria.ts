@@ -12,7 +12,7 @@ export interface SearchCriteria extends SearchOptions {
   page: number;
 }
 
-export interface ActiveFilter {
+interface ActiveFilter {
   label: string;
   /** The filters that are left when this one is removed. */
   remainingFilters: SearchFilters;

@@ -1,8 +1,8 @@
 import { REJECT_REASON_MAX_LENGTH, type Application } from "@lamplight/contracts";
 import { useRejectionForm, type Decision } from "@/src/hooks/useApplicationDecision";
-import { Button } from "../ui/button";
 import { FormField } from "../ui/form-field";
 import { FormSheet } from "../ui/form-sheet";
+import { SubmitButton } from "../ui/submit-button";
 
 interface RejectSheetProps {
   application: Application;
@@ -15,15 +15,23 @@ export function RejectSheet({ application, onDecided, onClose }: RejectSheetProp
     application.id,
     onDecided
   );
-  const submitLabel = error?.isRetryable ? "Retry" : "Reject application";
+
   return (
     <FormSheet
       title="Reject application"
       isDirty={isDirty}
       busy={isPending}
-      error={error}
+
       onClose={onClose}
-      footer={<Button variant="danger" label={submitLabel} busy={isPending} onPress={submit} />}
+      footer={
+        <SubmitButton
+          variant="danger"
+          label="Reject application"
+          error={error}
+          busy={isPending}
+          onPress={submit}
+        />
+      }
     >
       <FormField
         control={control}

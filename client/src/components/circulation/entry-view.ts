@@ -7,7 +7,7 @@ import { formatDate } from "@/src/utils/dates";
 import { ACTION_LABELS, listReturnWarnings } from "@/src/utils/desk-text";
 import type { IconName } from "../ui/icon";
 
-export interface EntryView {
+interface EntryView {
   tone: Tone;
   /** Null shows a spinner. */
   icon: IconName | null;

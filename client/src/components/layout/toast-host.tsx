@@ -2,7 +2,6 @@ import { useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SHADOWS } from "@/src/constants/tokens";
-import { TONE_FILLS, TONES } from "@/src/constants/tones";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { hideToast, useToastStore, type Toast } from "@/src/stores/toast-store";
 import { FadeIn } from "../ui/fade-in";
@@ -13,7 +12,7 @@ const TOAST_DURATION_MS = 4000;
 
 function ToastView({ toast }: { toast: Toast }) {
   const insets = useSafeAreaInsets();
-  const { backgroundClass, color } = TONE_FILLS[toast.tone];
+
   useAnnouncement(toast.message);
 
   useEffect(() => {
@@ -35,10 +34,10 @@ function ToastView({ toast }: { toast: Toast }) {
       <View
         role="status"
         style={SHADOWS.raised}
-        className={`flex-row items-center gap-3 rounded-2xl p-4 ${backgroundClass}`}
+        className="flex-row items-center gap-3 rounded-2xl bg-good p-4"
       >
-        <Icon name={TONES[toast.tone].icon} size={24} color={color} />
-        <Text weight="medium" color={color} className="flex-1">
+        <Icon name="checkmark-circle" size={24} color="onBrand" />
+        <Text weight="medium" color="onBrand" className="flex-1">
           {toast.message}
         </Text>
       </View>

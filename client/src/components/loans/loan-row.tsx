@@ -2,6 +2,7 @@ import type { Loan } from "@lamplight/contracts";
 import { View } from "react-native";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { useToday } from "@/src/hooks/useToday";
+import { formatDate } from "@/src/utils/dates";
 import { getDueStatus } from "@/src/utils/due-status";
 import { Badge } from "../ui/badge";
 import { Card } from "../ui/card";
@@ -10,7 +11,7 @@ import { Text } from "../ui/text";
 const URGENCY_COLORS = { overdue: "bad", soon: "lampInk", later: "inkSoft" } as const;
 
 export function LoanRow({ loan, onPress }: { loan: Loan; onPress?(): void }) {
-  const { formatDate, formatMoney } = useFormatters();
+  const { formatMoney } = useFormatters();
   const { urgency, label } = getDueStatus(loan.dueDate, useToday());
 
   return (

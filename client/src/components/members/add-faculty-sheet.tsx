@@ -25,9 +25,7 @@ export function AddFacultySheet({ onAdded, onClose }: AddFacultySheetProps) {
         label="Full name"
         autoCapitalize="words"
         autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("card")}
+        onNext={() => setFocus("card")}
       />
       <FormField
         control={control}
@@ -36,9 +34,7 @@ export function AddFacultySheet({ onAdded, onClose }: AddFacultySheetProps) {
         hint="From a new card, or their employee number."
         autoCapitalize="characters"
         autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("mobile")}
+        onNext={() => setFocus("mobile")}
       />
       <FormField
         control={control}

@@ -30,9 +30,7 @@ export function DeskPinSheet({ member, onClose }: { member: Member; onClose(): v
         label="New PIN"
         placeholder="4 to 6 digits"
         autoComplete="off"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("repeatedPin")}
+        onNext={() => setFocus("repeatedPin")}
       />
       <FormPinField
         control={control}

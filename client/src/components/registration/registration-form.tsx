@@ -14,11 +14,6 @@ export function RegistrationForm(options: RegistrationFormOptions) {
   const { control, setFocus, submit, isPending, invalidFieldCount, error } =
     useRegistrationForm(options);
 
-  function getNextKeyProps(nextField: Parameters<typeof setFocus>[0]) {
-    const onSubmitEditing = () => setFocus(nextField);
-    return { enterKeyHint: "next", submitBehavior: "submit", onSubmitEditing } as const;
-  }
-
   return (
     <>
       <Text variant="detail" color="inkSoft">
@@ -43,7 +38,7 @@ export function RegistrationForm(options: RegistrationFormOptions) {
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}
-        {...getNextKeyProps("enrolmentNo")}
+        onNext={() => setFocus("enrolmentNo")}
       />
 
       <SectionHeading title="Study" />
@@ -54,7 +49,7 @@ export function RegistrationForm(options: RegistrationFormOptions) {
         hint="6 to 15 letters and digits."
         autoCapitalize="characters"
         autoCorrect={false}
-        {...getNextKeyProps("course")}
+        onNext={() => setFocus("course")}
       />
       <FormField
         control={control}
@@ -83,7 +78,7 @@ export function RegistrationForm(options: RegistrationFormOptions) {
         hint="Your card number is sent here by SMS."
         inputMode="tel"
         autoComplete="tel"
-        {...getNextKeyProps("email")}
+        onNext={() => setFocus("email")}
       />
       <FormField
         control={control}
@@ -93,7 +88,7 @@ export function RegistrationForm(options: RegistrationFormOptions) {
         autoCapitalize="none"
         autoComplete="email"
         autoCorrect={false}
-        {...getNextKeyProps("pin")}
+        onNext={() => setFocus("pin")}
       />
 
       <SectionHeading title="PIN" />
@@ -102,7 +97,7 @@ export function RegistrationForm(options: RegistrationFormOptions) {
         name="pin"
         label="Choose a PIN"
         hint="4 to 6 digits. You will sign in with it."
-        {...getNextKeyProps("repeatedPin")}
+        onNext={() => setFocus("repeatedPin")}
       />
       <FormPinField control={control} name="repeatedPin" label="Repeat the PIN" />
 

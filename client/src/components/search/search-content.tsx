@@ -4,11 +4,11 @@ import { ScrollView } from "react-native";
 import type { CatalogueSearch } from "@/src/hooks/useCatalogueSearch";
 import type { UpdateCriteria } from "@/src/hooks/useSearchCriteria";
 import { hasFilters, isBlankSearch } from "@/src/utils/search-criteria";
+import { ErrorState } from "../ui/error-state";
 import { Skeleton } from "../ui/skeleton";
 import { NoResults } from "./no-results";
 import { RecentSearches } from "./recent-searches";
 import { ResultList } from "./result-list";
-import { SearchError } from "./search-error";
 
 interface SearchContentProps {
   search: CatalogueSearch;
@@ -46,7 +46,12 @@ export function SearchContent({ search, isIdle, onChange, onOpen }: SearchConten
   if ("error" in outcome) {
     return (
       <ScrollArea>
-        <SearchError error={outcome.error} isRetrying={isRefreshing} onRetry={refresh} />
+        <ErrorState
+          title={outcome.error.code === "CATALOGUE_PREPARING" ? "Almost ready" : "Could not search"}
+          error={outcome.error}
+          isRetrying={isRefreshing}
+          onRetry={refresh}
+        />
       </ScrollArea>
     );
   }

@@ -37,9 +37,7 @@ export function SuggestionFields({ form }: { form: SuggestionForm }) {
         name="title"
         label="Title"
         editable={isEditable}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("author")}
+        onNext={() => setFocus("author")}
       />
       <FormField
         control={control}
@@ -48,9 +46,7 @@ export function SuggestionFields({ form }: { form: SuggestionForm }) {
         editable={isEditable}
         autoCapitalize="words"
         autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("reason")}
+        onNext={() => setFocus("reason")}
       />
       <FormField
         control={control}

@@ -2,11 +2,12 @@ import { View } from "react-native";
 import { SUGGESTION_STATUS_BADGES } from "@/src/constants/suggestion-statuses";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import type { Suggestion } from "@/src/services/suggestions";
+import { formatDate } from "@/src/utils/dates";
 import { Badge } from "../ui/badge";
 import { Text } from "../ui/text";
 
 export function SuggestionSummary({ suggestion }: { suggestion: Suggestion }) {
-  const { formatDate, toLibraryDate } = useFormatters();
+  const { toLibraryDate } = useFormatters();
 
   return (
     <View>

@@ -7,7 +7,6 @@ interface ChipGroupProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | undefined;
   onChange(value: Value): void;
-  disabled?: boolean;
 }
 
 /** A single choice among chips that wrap onto more lines. */
@@ -16,7 +15,6 @@ export function ChipGroup<Value extends string | number>({
   options,
   value,
   onChange,
-  disabled,
 }: ChipGroupProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
@@ -25,7 +23,7 @@ export function ChipGroup<Value extends string | number>({
           key={option.value}
           label={option.label}
           selected={option.value === value}
-          disabled={disabled}
+
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -1,5 +1,5 @@
 import { Pressable, View } from "react-native";
-import { Icon, type IconName } from "./icon";
+import { Icon } from "./icon";
 import { Text } from "./text";
 
 interface ChipProps {
@@ -9,19 +9,11 @@ interface ChipProps {
   selected?: boolean;
   /** Adds a cross and the name "Remove <label>". `onPress` does the removal. */
   removable?: boolean;
-  icon?: IconName;
   disabled?: boolean;
 }
 
 /** A 36 px pill inside a 48 px touch target, so wrapped rows need no vertical gap. */
-export function Chip({
-  label,
-  onPress,
-  selected,
-  removable = false,
-  icon,
-  disabled = false,
-}: ChipProps) {
+export function Chip({ label, onPress, selected, removable = false, disabled = false }: ChipProps) {
   const color = selected ? "onBrand" : "brand";
   return (
     <Pressable
@@ -35,7 +27,6 @@ export function Chip({
       <View
         className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 py-1 ${selected ? "bg-brand" : "bg-brandWash"}`}
       >
-        {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="label" color={color} numberOfLines={1} className="shrink">
           {label}
         </Text>

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { Pressable, View } from "react-native";
 import { useDevice } from "@/src/hooks/useDevice";
 import { formatDate } from "@/src/utils/dates";
-import { FieldError } from "./field-error";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
@@ -13,8 +12,6 @@ interface DateFieldProps {
   onChange(date: string): void;
   minimumDate?: string;
   maximumDate?: string;
-  error?: string;
-  disabled?: boolean;
   className?: string;
 }
 
@@ -24,8 +21,6 @@ export function DateField({
   onChange,
   minimumDate,
   maximumDate,
-  error,
-  disabled = false,
   className = "",
 }: DateFieldProps) {
   const { DatePicker } = useDevice();
@@ -42,14 +37,13 @@ export function DateField({
       <Pressable
         role="button"
         aria-label={`${label}: ${formatDate(value)}`}
-        disabled={disabled}
+
         onPress={() => setIsPickerOpen(true)}
-        className={`min-h-14 flex-row items-center gap-2 rounded-xl border bg-sunken px-3 active:opacity-70 ${error ? "border-bad" : "border-outline"} ${disabled ? "opacity-40" : ""}`}
+        className="min-h-14 flex-row items-center gap-2 rounded-xl border border-outline bg-sunken px-3 active:opacity-70"
       >
         <Icon name="calendar-outline" size={18} color="brand" />
         <Text className="shrink">{formatDate(value)}</Text>
       </Pressable>
-      <FieldError message={error} />
       {isPickerOpen && (
         <DatePicker
           title={label}

@@ -1,10 +1,18 @@
 import { View } from "react-native";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import type { AppErrorCode } from "@/src/utils/app-error";
 import { Button } from "./button";
 import { EmptyState } from "./empty-state";
+import type { IconName } from "./icon";
+
+/** Errors that pass with time. They are shown as warnings. */
+const TEMPORARY_ERROR_ICONS: Partial<Record<AppErrorCode, IconName>> = {
+  OFFLINE: "cloud-offline-outline",
+  CATALOGUE_PREPARING: "hourglass-outline",
+};
 
 interface ErrorStateProps {
-  error: { message: string; code?: string };
+  error: { message: string; code: AppErrorCode };
   title?: string;
   onRetry(): void;
   isRetrying?: boolean;
@@ -17,13 +25,13 @@ export function ErrorState({
   onRetry,
   isRetrying,
 }: ErrorStateProps) {
-  const isOffline = error.code === "OFFLINE";
+  const temporaryErrorIcon = TEMPORARY_ERROR_ICONS[error.code];
   useAnnouncement(error.message);
   return (
     <View role="alert">
       <EmptyState
-        icon={isOffline ? "cloud-offline-outline" : "alert-circle-outline"}
-        tone={isOffline ? "warning" : "danger"}
+        icon={temporaryErrorIcon ?? "alert-circle-outline"}
+        tone={temporaryErrorIcon ? "warning" : "danger"}
         title={title}
         message={error.message}
       >

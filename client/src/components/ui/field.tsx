@@ -13,6 +13,8 @@ export interface FieldProps extends TextInputProps {
   characterLimit?: number;
   /** A control inside the right edge, such as an IconButton. */
   trailing?: ReactNode;
+  /** Makes the Enter key read "Next" and call this, with the keyboard left open. */
+  onNext?(): void;
   ref?: Ref<TextInput>;
 }
 
@@ -27,6 +29,7 @@ export function Field({
   error,
   characterLimit,
   trailing,
+  onNext,
   className = "",
   onFocus,
   onBlur,
@@ -76,6 +79,11 @@ export function Field({
             onBlur?.(event);
           }}
           className={`min-w-0 flex-1 px-4 py-3 font-regular text-[16px] text-ink ${inputProps.multiline ? "min-h-28" : "min-h-[54px]"}`}
+          {...(onNext && {
+            enterKeyHint: "next",
+            submitBehavior: "submit",
+            onSubmitEditing: onNext,
+          })}
           {...inputProps}
         />
         {trailing && <View className="flex-row pr-1">{trailing}</View>}

@@ -3,6 +3,7 @@ import { ErrorNotice } from "./error-notice";
 
 interface SubmitButtonProps {
   label: string;
+  variant?: "primary" | "danger";
   busy: boolean;
   disabled?: boolean;
   error: { message: string; isRetryable: boolean } | undefined;

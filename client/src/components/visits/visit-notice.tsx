@@ -9,7 +9,7 @@ interface VisitNoticeProps {
   onDismiss?(): void;
 }
 
-function getCardWarning({ status, blockReason }: Member): string | null {
+function describeCardProblem({ status, blockReason }: Member): string | null {
   if (blockReason === "cardLost") return "this card is reported lost";
   if (status === "blocked") return "this member is blocked";
   return status === "expired" ? "this card has expired" : null;
@@ -18,7 +18,7 @@ function getCardWarning({ status, blockReason }: Member): string | null {
 /** The outcome of recording a visit. */
 export function VisitNotice({ result: { duplicate, visit, member }, onDismiss }: VisitNoticeProps) {
   const time = useFormatters().formatTime(visit.at);
-  const cardWarning = getCardWarning(member);
+  const cardWarning = describeCardProblem(member);
   // Notice announces warnings only.
   useAnnouncement(duplicate || cardWarning ? undefined : `Visit logged for ${member.name}`);
 
