@@ -8,7 +8,7 @@ import { subDays } from "date-fns/subDays";
 import jpeg from "jpeg-js";
 
 const PORTRAIT_SIZE = 240;
-/** Yesterday first. */
+/** Oldest first: a visit dated before the member's latest one is ignored as a duplicate. */
 const DAILY_STUDENT_VISITS = [9, 12, 7, 11, 4, 8, 10];
 const FIRST_STUDENT_NUMBER = 1101;
 
@@ -97,7 +97,7 @@ async function seedSuggestions(services: Services): Promise<void> {
 async function seedVisits(services: Services): Promise<void> {
   const { memberId: staffId } = await requireMemberByCard("XDESK", services);
   for (const [dayIndex, visitCount] of DAILY_STUDENT_VISITS.entries()) {
-    const pastServices = backdateServices(services, dayIndex + 1);
+    const pastServices = backdateServices(services, DAILY_STUDENT_VISITS.length - dayIndex);
     const studentCards = Array.from(
       { length: visitCount },
       (_, index) => `S${FIRST_STUDENT_NUMBER + index}`
