@@ -33,7 +33,7 @@ export function SegmentedToggle<Value extends string | number>({
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => !isSelected && onChange(option.value)}
-            className="min-h-12 flex-1 p-1 active:opacity-70"
+            className="min-h-12 min-w-12 grow p-1 active:opacity-70"
           >
             <View
               className={`grow items-center justify-center rounded-full px-1 ${isSelected ? "bg-brand" : "bg-sunken"}`}
