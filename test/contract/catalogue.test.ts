@@ -131,6 +131,19 @@ describe("copies", () => {
   });
 });
 
+describe("listCopyDetails", () => {
+  it("gives each copy's barcode, status and due date", async () => {
+    const title = await fixtures.createTitle({ copies: 2 });
+    const [shelvedItem, lentItem] = title.items;
+    await fixtures.createLoan({ member, item: lentItem, dueDate: "2099-01-15" });
+
+    expect(await catalogue.listCopyDetails(getBiblioId(title))).toMatchObject([
+      { barcode: shelvedItem.barcode, status: "available", dueDate: null },
+      { barcode: lentItem.barcode, status: "onLoan", dueDate: "2099-01-15" },
+    ]);
+  });
+});
+
 describe("item types", () => {
   it("lists them with the library's own names", async () => {
     expect(await catalogue.listItemTypes()).toContainEqual({ code: "BK", name: "Books" });

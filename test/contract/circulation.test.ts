@@ -54,6 +54,33 @@ describe("findBorrower", () => {
   });
 });
 
+describe("findItemStatus", () => {
+  it("reports a copy that is on loan", async () => {
+    const { item } = await createPartiesWithLoan();
+
+    expect(await circulation.findItemStatus(item.barcode)).toMatchObject({
+      itemId: Number(item.itemId),
+      isOnLoan: true,
+    });
+  });
+});
+
+describe("findIssueRefusal", () => {
+  it("finds none for an active member and an available copy", async () => {
+    const { member, item } = await readRecords(await createParties());
+
+    expect(await circulation.findIssueRefusal(member, item)).toBeNull();
+  });
+
+  it("gives the reason for an expired member", async () => {
+    const parties = await createParties();
+    await fixtures.updateMember(parties.member, { expiry: "2020-01-01" });
+    const { member, item } = await readRecords(parties);
+
+    expect((await circulation.findIssueRefusal(member, item))?.code).toBe("MEMBER_EXPIRED");
+  });
+});
+
 describe("issue", () => {
   it("creates a loan that findOpenLoan finds by copy and by id", async () => {
     const { member, item } = await readRecords(await createParties());
