@@ -14,7 +14,7 @@ const CASES = [
     cardNumber: "KVC-COMPUTER-SCIENCE-2024-A00123",
     expectedFormat: "QRCode",
   },
-  { symbology: "code128", cardNumber: "छात्र123", expectedFormat: "QRCode" },
+  { symbology: "code128", cardNumber: "छात्र१२३", expectedFormat: "QRCode" },
 ];
 
 test.use({ viewport: { width: 320, height: 640 } });

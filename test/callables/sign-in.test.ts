@@ -40,6 +40,13 @@ describe("signIn", () => {
     expect(user.userId).toBe(memberId);
   });
 
+  it("accepts a card that the library system stores with Indic digits", async () => {
+    const cardNumber = `${createUniqueCode("D")}१२३`;
+    const student = await fixtures.createMember({ role: "student", cardNumber });
+    const { member } = await anonymous.call("signIn", toSignInRequest(student));
+    expect(member?.cardNumber).toBe(cardNumber);
+  });
+
   it("keeps a student a student under the Faculty toggle", async () => {
     const student = await fixtures.createMember({ role: "student" });
     const { user } = await anonymous.call("signIn", {

@@ -1,10 +1,12 @@
+import { normalizeDigits } from "@lamplight/contracts";
+
 const NON_ASCII = /\P{ASCII}/u;
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
 
-/** Removes the differences that MySQL's utf8mb4_unicode_ci ignores: case, accents and width. */
+/** Removes what MySQL's utf8mb4_unicode_ci ignores: case, accents, width and a digit's script. */
 export function foldText(text: string): string {
-  const plainText = NON_ASCII.test(text) ? text.normalize("NFKD").replace(LATIN_ACCENTS, "") : text;
-  return plainText.toLowerCase();
+  if (!NON_ASCII.test(text)) return text.toLowerCase();
+  return normalizeDigits(text.normalize("NFKD").replace(LATIN_ACCENTS, "")).toLowerCase();
 }
 
 /** Texts with the same key are equal in MySQL, which also ignores trailing spaces. */
