@@ -16,6 +16,8 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     rootDir: "client",
     roots: ["<rootDir>", "<rootDir>/../test/screens"],
+    // React schedules its work with these. Work queued on a fake one is lost when a test ends.
+    fakeTimers: { doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] },
     testMatch: ["**/*.test.{ts,tsx}"],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
     setupFilesAfterEnv: ["<rootDir>/../test/screens/support/setup.ts"],
