@@ -47,7 +47,7 @@ function restrictImports(files, patterns) {
 }
 
 export default defineConfig(
-  globalIgnores(["**/dist/", "**/.expo/", "test-results/"]),
+  globalIgnores(["**/dist/", "**/.expo/", "**/.firebase/", "test-results/"]),
   { files: ["client/**", "dev/app/**", "test/screens/**"], extends: [expoConfig] },
   {
     files: ["**/*.{ts,cts,tsx}"],
