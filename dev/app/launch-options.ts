@@ -1,3 +1,5 @@
+import { DEV_PORTS, DEV_PROJECT_ID } from "../project";
+
 export interface LaunchOptions {
   projectId: string;
   functionsPort: number;
@@ -15,10 +17,10 @@ declare global {
 export function getLaunchOptions(): LaunchOptions {
   return (
     globalThis.lamplightLaunchOptions ?? {
-      projectId: "demo-lamplight",
-      functionsPort: 5001,
-      authPort: 9099,
-      firestorePort: 8080,
+      projectId: DEV_PROJECT_ID,
+      functionsPort: DEV_PORTS.functions,
+      authPort: DEV_PORTS.auth,
+      firestorePort: DEV_PORTS.firestore,
     }
   );
 }

@@ -3,8 +3,6 @@ import type { TestBackend } from "../../support/backend";
 import { signIn } from "./actions";
 import { pressButton } from "./forms";
 
-export type DeskPage = Awaited<ReturnType<typeof openDesk>>;
-
 /** Signs in as a new staff user, whose first screen is Circulation. */
 export async function openDesk(page: Page, { fixtures }: TestBackend) {
   await signIn(page, await fixtures.createMember({ role: "staff" }));

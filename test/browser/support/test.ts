@@ -38,7 +38,7 @@ export const test = baseTest.extend<TestFixtures, { webServer: WebServer }>({
     async ({}, use) => {
       const webServer = await startWebServer();
       await use(webServer);
-      webServer.close();
+      await webServer.close();
     },
     { scope: "worker" },
   ],

@@ -1,11 +1,10 @@
-import { once } from "node:events";
 import { existsSync } from "node:fs";
-import type { AddressInfo } from "node:net";
+import { createServer } from "node:http";
 import { fileURLToPath } from "node:url";
 import type { BrowserContext } from "@playwright/test";
 import express from "express";
 import type { LaunchOptions } from "../../../dev/app/launch-options";
-import { LOOPBACK_HOST } from "../../../dev/network/listen";
+import { listenOnLoopback, LOOPBACK_HOST } from "../../../dev/network/listen";
 import type { TestBackend } from "../../support/backend";
 
 const BUILD_DIRECTORY = fileURLToPath(new URL("../../../dev/dist", import.meta.url));
@@ -17,14 +16,9 @@ export async function startWebServer() {
   if (!existsSync(BUILD_DIRECTORY))
     throw new Error("dev/dist is missing. Run `npm run build:web`.");
 
-  const server = express()
-    .use(express.static(BUILD_DIRECTORY, { maxAge: "1h" }))
-    .listen(0, LOOPBACK_HOST);
-  await once(server, "listening");
-  return {
-    url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
-    close: () => server.close().closeAllConnections(),
-  };
+  const app = express().use(express.static(BUILD_DIRECTORY, { maxAge: "1h" }));
+  const { port, close } = await listenOnLoopback(createServer(app));
+  return { url: `http://${LOOPBACK_HOST}:${port}`, close };
 }
 
 function getEmulatorPort(variableName: string): number {
